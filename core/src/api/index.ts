@@ -1,0 +1,5 @@
+export type { ServerConfig, Session } from './accountEndpoints';
+export * from './endpoints';
+export * from './photos';
+export type { Endpoint, Page } from './shapes';
+export * from './sync';

@@ -1,0 +1,15 @@
+/** `t` is in epoch milliseconds; it is 0 in what a viewer is served. */
+export type Point = readonly [lat: number, lon: number, alt: number | null, t: number];
+
+/** A stretch recorded without a pause. */
+export type Segment = readonly Point[];
+
+/** One reading from the receiver, before any rule has judged it. */
+export interface Fix {
+  lat: number;
+  lon: number;
+  alt: number | null;
+  t: number;
+  accuracyM: number | null;
+  speedMps: number | null;
+}

@@ -1,0 +1,22 @@
+import type { Segment } from '@odomark/core';
+import type { ComponentType } from 'react';
+
+export interface RouteMapProps {
+  segments: readonly Segment[];
+  /** Follows the last point instead of framing the whole route. */
+  live?: boolean;
+  label: string;
+}
+
+export interface MapSnapshotProps {
+  segments: readonly Segment[];
+  /** A picture in the cache, or null when none could be taken. */
+  onTaken(uri: string | null): void;
+}
+
+export interface MapService {
+  /** Fills its parent. */
+  RouteMap: ComponentType<RouteMapProps>;
+  /** Null where there are no map tiles to picture. */
+  Snapshot: ComponentType<MapSnapshotProps> | null;
+}
