@@ -89,12 +89,14 @@ export const newEntrySchemas = {
     workshop: null,
     repeatKm: null,
     repeatMonths: null,
+    previousId: null,
   }),
   documents: withDefaults(documentFieldsSchema, {
     provider: null,
     number: null,
     startDate: null,
     reminderDaysBefore: [30, 7],
+    previousId: null,
   }),
 };
 

@@ -52,6 +52,8 @@ export const maintenanceFieldsSchema = z.object({
     .positive(problem('repeatRange'))
     .max(600, problem('repeatRange'))
     .nullable(),
+  /** The record that this one repeats, which may since have been deleted. */
+  previousId: idSchema.nullable(),
 });
 
 const leadDaysSchema = z
@@ -67,6 +69,8 @@ export const documentFieldsSchema = z.object({
   startDate: daySchema.nullable(),
   expiryDate: daySchema,
   reminderDaysBefore: z.array(leadDaysSchema).max(LIMITS.reminderLeads, problem('tooMany')),
+  /** The document that this one renews, which may since have been deleted. */
+  previousId: idSchema.nullable(),
 });
 
 /** `createdBy` is null once its author's account is deleted. */
