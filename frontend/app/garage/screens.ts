@@ -1,0 +1,3 @@
+import type { ScreenSet } from '../navigation/screenSet';
+
+export const garageScreens = {} satisfies ScreenSet;

@@ -1,0 +1,4 @@
+import type { routes as english } from '../en/routes';
+import type { Translation } from '../translation';
+
+export const routes: Translation<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { maintenance as english } from '../en/maintenance';
+import type { Translation } from '../translation';
+
+export const maintenance: Translation<typeof english> = {};
