@@ -1,1 +1,3 @@
-export {};
+export * from './renewals';
+export * from './schedule';
+export * from './term';

@@ -7,9 +7,12 @@ export interface Reminder {
   body: string;
 }
 
+/** `unasked` while the system would still show its question; `denied` once only Settings can change it. */
 export type ReminderPermission = 'granted' | 'denied' | 'unasked';
 
 export interface ReminderScheduler {
+  /** What the system's settings call these notifications. Comes before asking or scheduling. */
+  nameChannel(name: string): Promise<void>;
   permission(): Promise<ReminderPermission>;
   requestPermission(): Promise<ReminderPermission>;
   scheduled(): Promise<Reminder[]>;
