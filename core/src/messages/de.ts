@@ -40,6 +40,8 @@ export const de: Messages = {
     tooMany: 'Das sind zu viele Einträge.',
     badCharacters: 'Der Text enthält ein Zeichen, das nicht gespeichert werden kann.',
     badNumber: 'Gib eine Zahl ein.',
+    ambiguousNumber:
+      'Tausender oder Nachkommastellen? Lass das Trennzeichen weg oder nimm dein übliches Dezimalzeichen.',
     badDate: 'Gib ein gültiges Datum ein.',
     badCurrency: 'Verwende einen Code aus drei Buchstaben, etwa EUR.',
     badEmail: 'Gib eine gültige E-Mail-Adresse ein.',

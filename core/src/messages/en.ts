@@ -37,6 +37,8 @@ export const en = {
     tooMany: 'There are too many of these.',
     badCharacters: 'This holds a character that cannot be saved.',
     badNumber: 'Enter a number.',
+    ambiguousNumber:
+      'This could mean thousands or decimals. Leave out the separator, or use your usual decimal mark.',
     badDate: 'Enter a real date.',
     badCurrency: 'Use a three-letter code, such as EUR.',
     badEmail: 'Enter a valid e-mail address.',

@@ -40,6 +40,8 @@ export const fr: Messages = {
     tooMany: 'Il y a trop d’éléments.',
     badCharacters: 'Ce texte contient un caractère impossible à enregistrer.',
     badNumber: 'Saisissez un nombre.',
+    ambiguousNumber:
+      'Milliers ou décimales ? Retirez le séparateur ou utilisez votre séparateur décimal habituel.',
     badDate: 'Saisissez une date valide.',
     badCurrency: 'Utilisez un code de trois lettres, par exemple EUR.',
     badEmail: 'Saisissez une adresse e-mail valide.',

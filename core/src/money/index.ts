@@ -1,1 +1,3 @@
+export * from './amounts';
 export * from './currency';
+export * from './typedNumber';

@@ -1,1 +1,4 @@
-export {};
+export * from './consumption';
+export * from './driving';
+export * from './period';
+export * from './spending';

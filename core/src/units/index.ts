@@ -1,1 +1,3 @@
-export {};
+export * from './convert';
+export * from './economy';
+export * from './presets';
