@@ -50,6 +50,13 @@ export const de: Messages = {
     badRadius: 'Wähle 200, 300, 500, 1.000 oder 2.000 Meter.',
     badTrack: 'Die aufgezeichnete Strecke konnte nicht gelesen werden.',
     trackTooLong: 'Die Strecke hat mehr als 200.000 Punkte.',
+    gpxUnknown: 'Das ist keine GPX-Datei.',
+    gpxDamaged: 'Diese GPX-Datei ist beschädigt oder unvollständig. Exportiere sie noch einmal.',
+    gpxNoTrack:
+      'Diese GPX-Datei enthält keinen aufgezeichneten Track. Wegpunkte und geplante Routen lassen sich nicht importieren.',
+    gpxNoTimes:
+      'Die Punkte des Tracks haben keine Uhrzeit. Es ist eine geplante Route und keine aufgezeichnete Fahrt.',
+    gpxNoMovement: 'Der Track ist leer oder bleibt an einer Stelle.',
     usernameTaken: 'Dieser Benutzername ist vergeben.',
     unknownUser: 'Niemand hat diesen Benutzernamen.',
     yourself: 'Das bist du selbst.',

@@ -50,6 +50,13 @@ export const fr: Messages = {
     badRadius: 'Choisissez 200, 300, 500, 1 000 ou 2 000 mètres.',
     badTrack: 'Le tracé enregistré est illisible.',
     trackTooLong: 'Le tracé compte plus de 200 000 points.',
+    gpxUnknown: 'Ce fichier n’est pas un fichier GPX.',
+    gpxDamaged: 'Ce fichier GPX est endommagé ou incomplet. Exportez-le à nouveau.',
+    gpxNoTrack:
+      'Ce fichier GPX ne contient aucune trace enregistrée. Les points de repère et les itinéraires prévus ne peuvent pas être importés.',
+    gpxNoTimes:
+      'Les points de la trace n’ont pas d’heure : c’est un itinéraire prévu, pas un trajet enregistré.',
+    gpxNoMovement: 'La trace est vide ou reste au même endroit.',
     usernameTaken: 'Ce nom d’utilisateur est déjà pris.',
     unknownUser: 'Personne ne porte ce nom d’utilisateur.',
     yourself: 'Il s’agit de vous.',

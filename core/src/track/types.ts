@@ -13,3 +13,8 @@ export interface Fix {
   accuracyM: number | null;
   speedMps: number | null;
 }
+
+export type Position = readonly [lat: number, lon: number];
+
+/** A position or a point. */
+export type Place = readonly [lat: number, lon: number, ...rest: unknown[]];

@@ -1,0 +1,58 @@
+import { distanceM } from './geo';
+import { TRACK_RULES } from './rules';
+import type { Point } from './types';
+
+/** A shorter halt needs no point of its own: the next leg carries its time. */
+const NOTED_HALT_MS = 10_000;
+/** Keeps a vehicle that is parked for days from looking like a stray date. */
+const PARKED_POINT_EVERY_MS = 3_600_000;
+
+/** Fixes that agree with one another, thinned to the points worth keeping. */
+export class Chain {
+  /** Kept points that the recorder has not taken yet. */
+  readonly waiting: Point[];
+  fixCount = 1;
+  hasMoved = false;
+  lastTime: number;
+  private kept: Point;
+
+  constructor(first: Point) {
+    this.waiting = [first];
+    this.kept = first;
+    this.lastTime = first[3];
+  }
+
+  /** Takes the fix in, unless no vehicle could have got there, then, from this chain. */
+  extend(point: Point, speedMps: number | null): boolean {
+    const t = point[3];
+    if (t <= this.lastTime || t - this.kept[3] > TRACK_RULES.strayAfterMs) return false;
+
+    const metres = distanceM(this.kept, point);
+    const isParked = speedMps !== null && speedMps < TRACK_RULES.slowestMps;
+    if (metres <= (isParked ? TRACK_RULES.parkedWithinM : TRACK_RULES.stillWithinM)) {
+      if (t - this.kept[3] >= PARKED_POINT_EVERY_MS) this.keep(this.standingAt(t));
+    } else {
+      if (metres > (TRACK_RULES.fastestMps * (t - this.lastTime)) / 1000) return false;
+      if (this.lastTime - this.kept[3] >= NOTED_HALT_MS) this.keep(this.standingAt(this.lastTime));
+      this.keep(point);
+      this.hasMoved = true;
+    }
+    this.lastTime = t;
+    this.fixCount += 1;
+    return true;
+  }
+
+  /** The waiting points, and one that carries the last time if the vehicle has stood since. */
+  ending(): Point[] {
+    return this.waiting.concat(this.lastTime > this.kept[3] ? [this.standingAt(this.lastTime)] : []);
+  }
+
+  private keep(point: Point): void {
+    this.waiting.push(point);
+    this.kept = point;
+  }
+
+  private standingAt(t: number): Point {
+    return [this.kept[0], this.kept[1], this.kept[2], t];
+  }
+}

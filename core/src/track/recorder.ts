@@ -1,0 +1,137 @@
+import { Chain } from './chain';
+import { storablePoint } from './codec';
+import { TRACK_RULES } from './rules';
+import { tallyOf, type Tally, type TrackTotals } from './tally';
+import type { Fix, Point, Segment } from './types';
+
+/** This many fixes that agree are believed, whatever came before them. */
+const CONVINCING_FIXES = 15;
+
+export function isAccurate({ accuracyM }: Fix): boolean {
+  return accuracyM === null || accuracyM <= TRACK_RULES.worstAccuracyM;
+}
+
+const areDaysApart = (a: number, b: number): boolean => Math.abs(a - b) > TRACK_RULES.strayAfterMs;
+const isConvincing = (chain: Chain): boolean => chain.hasMoved && chain.fixCount >= CONVINCING_FIXES;
+
+function isLate(t: number, reached: number | undefined): boolean {
+  return reached !== undefined && t <= reached && !areDaysApart(t, reached);
+}
+
+/**
+ * Turns fixes into a track, one at a time and at constant cost.
+ *
+ * A fix that disagrees with the current chain starts a rival one. A rival that keeps growing shows
+ * that the current chain was the wrong one, which is why a chain settles only once it is convincing.
+ */
+export class TrackRecorder {
+  private readonly kept: Point[][];
+  private readonly tally: Tally;
+  private open: Point[] | null = null;
+  private current: Chain | null = null;
+  private rival: Chain | null = null;
+  private closedAt: number | undefined;
+
+  /** Carries on after `earlier`, in a new segment. */
+  constructor(earlier: readonly Segment[] = []) {
+    this.kept = earlier.map((segment) => [...segment]);
+    this.tally = tallyOf(earlier);
+    this.closedAt = earlier.at(-1)?.at(-1)?.[3];
+  }
+
+  /** Points that are final. These lists only ever grow. */
+  get settled(): readonly Segment[] {
+    return this.kept;
+  }
+
+  /** Whether the unsettled points belong to the last settled segment or begin another. */
+  get isSegmentOpen(): boolean {
+    return this.open !== null;
+  }
+
+  /** The few latest points, which later fixes may still change. */
+  unsettled(): Point[] {
+    return this.current?.ending() ?? [];
+  }
+
+  totals(): TrackTotals {
+    const tally = this.tally.copy();
+    for (const point of this.unsettled()) tally.add(point);
+    return tally.totals();
+  }
+
+  /** For fixes that arrived together, in any order. */
+  addAll(fixes: readonly Fix[]): void {
+    const dated = fixes.filter((fix) => Number.isFinite(fix.t));
+    for (const fix of dated.sort((a, b) => a.t - b.t)) this.add(fix);
+  }
+
+  add(fix: Fix): void {
+    const point = isAccurate(fix) ? storablePoint(fix) : null;
+    if (!point || isLate(point[3], this.closedAt) || isLate(point[3], this.current?.lastTime)) return;
+
+    if (!this.current) this.current = new Chain(point);
+    else if (this.current.extend(point, fix.speedMps)) this.rival = null;
+    else if (this.rival?.extend(point, fix.speedMps)) {
+      const needed = Math.min(this.current.fixCount + 2, CONVINCING_FIXES);
+      if (this.rival.fixCount >= needed) this.giveWay(this.current, this.rival);
+    } else if (!isLate(point[3], this.rival?.lastTime)) this.rival = new Chain(point);
+
+    if (isConvincing(this.current)) this.settle(this.current.waiting.splice(0));
+  }
+
+  /** A pause or a stop. Whatever happens until the next fix counts as nothing. */
+  endSegment(): void {
+    const { current, rival } = this;
+    if (current && rival && rival.fixCount > 1) {
+      if (rival.fixCount > current.fixCount || this.isLaterTrip(rival, current)) this.giveWay(current, rival);
+    }
+    if (this.current) this.close(this.current);
+    this.current = this.rival = null;
+  }
+
+  private isLaterTrip(rival: Chain, current: Chain): boolean {
+    return current.fixCount > 1 && rival.lastTime - current.lastTime > TRACK_RULES.strayAfterMs;
+  }
+
+  private giveWay(current: Chain, rival: Chain): void {
+    if (isConvincing(current) || this.isLaterTrip(rival, current)) this.close(current);
+    this.current = rival;
+    this.rival = null;
+  }
+
+  private close(chain: Chain): void {
+    if (chain.fixCount === 1 && areDaysApart(chain.lastTime, this.closedAt ?? chain.lastTime)) return;
+    this.settle(chain.ending());
+    this.tally.endSegment();
+    this.open = null;
+    this.closedAt = chain.lastTime;
+  }
+
+  private settle(points: readonly Point[]): void {
+    if (!this.open) {
+      this.open = [];
+      this.kept.push(this.open);
+    }
+    for (const point of points) {
+      this.open.push(point);
+      this.tally.add(point);
+    }
+  }
+}
+
+/** Puts raw fixes, a list for each stretch between pauses, through the recording rules. */
+export function cleanTrack(stretches: readonly (readonly Fix[])[]): Segment[] {
+  const recorder = new TrackRecorder();
+  for (const fixes of stretches) {
+    recorder.addAll(fixes);
+    recorder.endSegment();
+  }
+  return [...recorder.settled];
+}
+
+/** Holds a track from elsewhere to the recording rules. One that they made comes back unchanged. */
+export function recheckTrack(segments: readonly Segment[]): Segment[] {
+  const asFix = ([lat, lon, alt, t]: Point): Fix => ({ lat, lon, alt, t, accuracyM: null, speedMps: null });
+  return cleanTrack(segments.map((segment) => segment.map(asFix)));
+}
