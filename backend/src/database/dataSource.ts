@@ -1,0 +1,50 @@
+import { DataSource, MigrationExecutor } from 'typeorm';
+import { accountEntities } from '../entities/accountEntities';
+import { recordEntities } from '../entities/recordEntities';
+import { accountMigrations } from '../migrations/accountMigrations';
+import { recordMigrations } from '../migrations/recordMigrations';
+import type { Settings } from '../settings';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 30_000;
+
+function connection(url: string): { type: 'postgres'; url: string } {
+  const options = {
+    applicationName: 'odomark',
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    installExtensions: false,
+  };
+  return { type: 'postgres', url, ...options };
+}
+
+/** Has a connection of its own, free of the limit on a query's time. Closing it releases the lock. */
+async function migrate(url: string): Promise<void> {
+  const migrations = [...accountMigrations, ...recordMigrations];
+  const dataSource = await new DataSource({ ...connection(url), migrations }).initialize();
+  try {
+    const runner = dataSource.createQueryRunner();
+    await runner.query(`SELECT pg_advisory_lock(hashtext('odomark migrations'))`);
+    await new MigrationExecutor(dataSource, runner).executePendingMigrations();
+  } finally {
+    await dataSource.destroy();
+  }
+}
+
+/** Brings the schema up to date, one process at a time, and connects. */
+export async function openDatabase(
+  settings: Pick<Settings, 'databaseUrl' | 'databasePoolSize'>,
+): Promise<DataSource> {
+  await migrate(settings.databaseUrl);
+  return new DataSource({
+    ...connection(settings.databaseUrl),
+    entities: [...accountEntities, ...recordEntities],
+    poolSize: settings.databasePoolSize,
+    extra: {
+      keepAlive: true,
+      // Prepared statements go with their connection, so keep it through quiet spells.
+      idleTimeoutMillis: 300_000,
+      statement_timeout: QUERY_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+    },
+  }).initialize();
+}

@@ -1,0 +1,55 @@
+import { DEVICE_HEADER, LANGUAGES, Refusal, SEQUENCE_HEADER, type Language } from '@odomark/core';
+import type { FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
+import { z } from 'zod';
+import type { Services } from '../serverServices';
+import type { Call, Identity, OpenCall } from './handler';
+import { parse } from './parseRequest';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    services: Services;
+    isSessionLive(sessionId: string): Promise<boolean>;
+  }
+  interface FastifyRequest {
+    /** Whom a genuine, unexpired bearer token names. Its session may have ended since. */
+    bearer: Identity | null;
+  }
+}
+
+const queueHeaders = z.object({
+  [DEVICE_HEADER]: z
+    .string()
+    .regex(/^[\w.:-]{1,64}$/)
+    .optional(),
+  [SEQUENCE_HEADER]: z
+    .string()
+    .regex(/^\d{1,16}$/)
+    .transform(Number)
+    .pipe(z.int())
+    .optional(),
+});
+
+export function languageOf(request: FastifyRequest): Language {
+  return (new Negotiator(request).language([...LANGUAGES]) as Language | undefined) ?? 'en';
+}
+
+/** An `onRequest` hook, so that nothing is read from a stranger's body. */
+export async function requireSession({ bearer, server }: FastifyRequest): Promise<void> {
+  if (!bearer || !(await server.isSessionLive(bearer.sessionId))) throw new Refusal('unauthorized');
+}
+
+export function openCallOf(request: FastifyRequest): OpenCall {
+  const { services } = request.server;
+  return { services, db: services.dataSource.manager, language: languageOf(request), ip: request.ip };
+}
+
+/** For a route behind `requireSession`. */
+export function callOf(request: FastifyRequest): Call {
+  if (!request.bearer) throw new Refusal('unauthorized');
+  const headers = parse(queueHeaders, request.headers);
+  return Object.assign(openCallOf(request), request.bearer, {
+    deviceId: headers[DEVICE_HEADER] ?? null,
+    sequence: headers[SEQUENCE_HEADER] ?? null,
+  });
+}

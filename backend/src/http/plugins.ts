@@ -1,0 +1,58 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import { DEVICE_HEADER, Refusal, SEQUENCE_HEADER, SERVER_TIME_HEADER } from '@odomark/core';
+import type { FastifyInstance } from 'fastify';
+import { readAccessToken } from '../services/auth/tokens';
+import { REQUEST_ID_HEADER } from './requestLog';
+
+/** What every request passes through, in order. */
+export async function registerPlugins(app: FastifyInstance): Promise<void> {
+  const { settings } = app.services;
+
+  app.decorateRequest('bearer', null);
+  app.addHook('onRequest', (request, reply, done) => {
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    request.bearer = token ? readAccessToken(settings, token) : null;
+    reply.header(REQUEST_ID_HEADER, request.id).header('cache-control', 'no-store');
+    done();
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, Date.now());
+    done();
+  });
+
+  await app.register(helmet, {
+    // The web pages set their own.
+    contentSecurityPolicy: false,
+    // Social sign-in from a browser returns to the window that opened it.
+    crossOriginOpenerPolicy: false,
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  // Any origin may call: there are no cookies, so a page has only the token that it was given.
+  await app.register(cors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    allowedHeaders: ['authorization', 'content-type', 'cache-control', DEVICE_HEADER, SEQUENCE_HEADER],
+    exposedHeaders: [SERVER_TIME_HEADER, REQUEST_ID_HEADER, 'retry-after'],
+    maxAge: 7200,
+  });
+  await app.register(rateLimit, {
+    max: settings.requestsPerMinute,
+    timeWindow: 60_000,
+    keyGenerator: (request) => request.bearer?.userId ?? normalizeIP(request.ip),
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+    errorResponseBuilder: () => new Refusal('rate_limited'),
+  });
+  await app.register(compress, {
+    encodings: ['gzip', 'identity'],
+    threshold: 4096,
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+    globalDecompression: false,
+  });
+}

@@ -1,0 +1,3 @@
+import { Accounts1799000000000 } from './1799000000000-accounts';
+
+export const accountMigrations = [Accounts1799000000000];

@@ -1,0 +1,5 @@
+import { authHandlers } from './auth';
+import { profileHandlers } from './profile';
+import { statusHandlers } from './status';
+
+export const accountHandlers = { ...statusHandlers, ...authHandlers, ...profileHandlers };

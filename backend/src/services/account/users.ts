@@ -1,0 +1,22 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { Refusal } from '@odomark/core';
+import type { EntityManager } from 'typeorm';
+import { UserEntity, type User } from '../../entities/user';
+
+/** The id of the account with this verified address, which is made if there is none. */
+export async function accountFor(db: EntityManager, email: string): Promise<string> {
+  for (;;) {
+    const user = await db.findOneBy(UserEntity, { email });
+    if (user) return user.id;
+    // Nothing is inserted if the name is taken, or if another request has just made the account.
+    const values = { id: randomUUID(), email, username: `driver${randomInt(1_000_000, 10_000_000)}` };
+    await db.createQueryBuilder().insert().into(UserEntity).values(values).orIgnore().execute();
+  }
+}
+
+/** Holds the user's row until the transaction ends. Rows that refer to it can still be written. */
+export async function lockUser(db: EntityManager, id: string): Promise<User> {
+  const user = await db.findOne(UserEntity, { where: { id }, lock: { mode: 'for_no_key_update' } });
+  if (!user) throw new Refusal('unauthorized');
+  return user;
+}
