@@ -1,1 +1,42 @@
-export const expenses = {} as const;
+export const expenses = {
+  title: 'Expense',
+  count_one: '{{count}} expense',
+  count_other: '{{count}} expenses',
+  add: 'Add expense',
+  edit: 'Edit expense',
+  deleteTitle: 'Delete this expense?',
+  deleteLinked: 'Its maintenance record stays, and the cost no longer counts in your spending.',
+  linked: 'This belongs to a maintenance record. Changes apply to both.',
+  empty: {
+    title: 'No expenses yet',
+    message: 'Log fuel, charging and every other cost. Two full fill-ups give your first consumption figure.',
+  },
+  search: 'Search expenses',
+  noMatch: {
+    title: 'No expense matches',
+    message: 'Search looks at the category, station, note and amount.',
+    action: 'Show all expenses',
+  },
+  partial: 'Partial',
+  afterMissed: 'After a gap',
+  yes: 'Yes',
+  no: 'No',
+  field: {
+    category: 'Category',
+    amount: 'Amount',
+    total: 'Total',
+    quantity: 'Quantity',
+    quantityUnit: 'Sold in',
+    unitPrice: 'Price per {{unit}}',
+    payee: 'Paid to',
+    recentStations: 'Recent places',
+    note: 'Note',
+  },
+  fuel: { station: 'Station', full: 'Full tank', missed: 'I missed a fill-up before this' },
+  charging: {
+    station: 'Charger',
+    full: 'Charged to the usual level',
+    missed: 'I missed a charge before this',
+  },
+  missedHint: 'Leaves this stretch out of consumption.',
+} as const;

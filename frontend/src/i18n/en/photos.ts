@@ -1,1 +1,22 @@
-export const photos = {} as const;
+export const photos = {
+  add: 'Add photo',
+  camera: 'Take a photo',
+  library: 'Choose from library',
+  position: 'Photo {{position}} of {{total}}',
+  count_one: '{{count}} photo',
+  count_other: '{{count}} photos',
+  enlarge: 'View full screen',
+  viewer: 'Photos',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  waiting_one: '{{count}} photo is waiting to upload.',
+  waiting_other: '{{count}} photos are waiting to upload.',
+  remove: 'Remove photo {{position}}',
+  removeTitle: 'Remove this photo?',
+  removeMessage: 'It goes from Odomark on all your devices.',
+  denied: {
+    camera: 'Odomark may not use the camera',
+    library: 'Odomark may not open your photos',
+    message: 'Allow it in Settings, then try again.',
+  },
+} as const;
