@@ -12,7 +12,13 @@ import {
 import { merged, type Endpoint } from './shapes';
 
 const secret = text(4096).min(1);
-const sessionSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), user: profileSchema });
+const sessionSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: profileSchema,
+  /** True where this sign-in made the account. */
+  newAccount: z.boolean().optional(),
+});
 
 const serverConfigSchema = z.object({
   socialProviders: z.array(z.enum(SOCIAL_PROVIDERS)),
