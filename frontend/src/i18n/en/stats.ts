@@ -1,1 +1,27 @@
-export const stats = {} as const;
+export const stats = {
+  period: 'Period',
+  month: { name: 'Month', earlier: 'Previous month', later: 'Next month' },
+  year: { name: 'Year', earlier: 'Previous year', later: 'Next year' },
+  spent: 'Spent',
+  consumption: 'Consumption',
+  overall: 'All time: {{figure}}',
+  costPer: { km: 'Cost per km', mi: 'Cost per mile' },
+  costPerHint: {
+    km: 'Log two different odometer readings in this period to see what each kilometre costs.',
+    mi: 'Log two different odometer readings in this period to see what each mile costs.',
+  },
+  noSpending: 'No expenses in this period. Add one under Expenses to see your costs.',
+  byCategory: 'Spend by category ({{currency}})',
+  overTime: 'Spend over time ({{currency}})',
+  trend: 'Consumption trend ({{unit}})',
+  fillHint: 'Log two full tanks, each with its odometer reading and quantity, to see consumption.',
+  chargeHint:
+    'Log two charges to your usual level, each with its odometer reading and kWh, to see consumption.',
+  driving: 'Your recorded drives',
+  distance: 'Distance',
+  time: 'Time',
+  trips: 'Trips',
+  noDrives: 'No drives in this period. Record one with this vehicle to see distance and time.',
+  emptyTitle: 'No figures yet',
+  emptyMessage: 'Log an expense or record a drive, and your costs, consumption and distance appear here.',
+} as const;
