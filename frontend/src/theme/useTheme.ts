@@ -1,8 +1,15 @@
 import { StyleSheet, useColorScheme } from 'react-native';
-import { darkTheme, lightTheme, type Theme } from './palettes';
+import { darkTheme, lightTheme, type Theme, type Tone } from './palettes';
 
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+export type TextColor = 'ink' | 'muted' | 'onSolid' | Tone;
+
+export function useTextColor(color: TextColor): string {
+  const { colors, tones } = useTheme();
+  return color === 'ink' || color === 'muted' || color === 'onSolid' ? colors[color] : tones[color].text;
 }
 
 /** Makes a hook for a style sheet that depends on the theme. Each theme's sheet is built once, on first use. */

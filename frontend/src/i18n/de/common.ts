@@ -34,8 +34,7 @@ export const common: Translation<typeof english> = {
   },
   form: {
     choose: 'Auswählen',
-    chooseDate: 'Datum wählen',
-    clearField: '{{label}} leeren',
+    clearDate: 'Datum entfernen',
     noMatch: 'Zu dieser Suche gibt es keine Treffer.',
     discardTitle: 'Änderungen verwerfen?',
     discardMessage: 'Deine Eingaben sind noch nicht gespeichert.',

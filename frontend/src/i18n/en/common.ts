@@ -28,8 +28,7 @@ export const common = {
   },
   form: {
     choose: 'Choose',
-    chooseDate: 'Choose a date',
-    clearField: 'Clear {{label}}',
+    clearDate: 'Clear the date',
     noMatch: 'Nothing matches that search.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered has not been saved.',

@@ -1,1 +1,78 @@
-export const subscription = {} as const;
+export const subscription = {
+  title: 'Subscription',
+  see: 'See Odomark GTR',
+  notNow: 'Not now',
+  upgradeFor: 'Upgrade to get',
+  benefit: {
+    vehicles: 'Up to {{vehicles}} vehicles',
+    photos: '{{photosPerRoute}} photos per route',
+    members: '{{collaboratorsPerVehicle}} members per vehicle',
+    excel: 'Excel export',
+  },
+  limit: {
+    vehicle_limit: {
+      title: 'Vehicle limit reached',
+      free: 'The free plan holds one vehicle of your own. Vehicles shared with you do not count.',
+      gtr: 'Your plan holds {{vehicles}} vehicles. Delete one to add another.',
+    },
+    photo_limit: {
+      title: 'Photo limit reached',
+      free: 'The free plan holds {{photosPerRoute}} photos per route.',
+      gtr: 'A route holds {{photosPerRoute}} photos. Remove one to add another.',
+    },
+    collaborator_limit: {
+      title: 'Member limit reached',
+      free: 'The free plan shares a vehicle with one person. A pending invitation counts.',
+      gtr: 'A vehicle holds {{collaboratorsPerVehicle}} members, pending invitations included. Revoke one to invite someone else.',
+    },
+    excel_limit: {
+      title: 'Excel needs a subscription',
+      free: 'CSV export is always free. Subscribers also get a workbook with a summary and a sheet for each kind of record.',
+      gtr: 'Your plan includes Excel export. Try again.',
+    },
+    vehicle_read_only: {
+      title: 'This vehicle is read-only',
+      free: 'Its owner’s subscription has ended. Everything stays readable, and it can be changed again once the owner subscribes.',
+      gtr: 'Its owner’s subscription has ended. It can be changed again once they subscribe.',
+    },
+  },
+  current: 'Current plan',
+  paidUntil: 'Paid until {{date}}',
+  noEnd: 'No end date',
+  freeSummary: 'Unlimited routes, statistics and one vehicle.',
+  lapsedTitle: 'Your subscription has ended',
+  lapsed_one: 'Nothing is lost. {{count}} vehicle is read-only until you subscribe again or delete it.',
+  lapsed_other: 'Nothing is lost. {{count}} vehicles are read-only until you subscribe again or delete them.',
+  compare: {
+    gtr: 'GTR',
+    vehicles: 'Vehicles',
+    photos: 'Photos per route',
+    members: 'Members per vehicle',
+    routes: 'Routes and statistics',
+    csv: 'CSV export',
+    excel: 'Excel export',
+    included: 'included',
+    notIncluded: 'not included',
+  },
+  period: 'Billing period',
+  periodName: { month: 'Monthly', year: 'Yearly' },
+  per: { month: 'per month', year: 'per year' },
+  buy: 'Subscribe',
+  restore: 'Restore purchases',
+  renewal:
+    'Payment is charged to your store account. The subscription renews automatically at {{price}} {{per}} unless you cancel it in your store account’s settings at least 24 hours before the period ends.',
+  manage:
+    'To change or cancel the subscription, open the subscription settings of the store where you bought it.',
+  unavailableTitle: 'Purchases are unavailable',
+  unavailable:
+    'This version of Odomark is not connected to an app store. A subscription that your account already has works here too.',
+  noProducts: 'The store did not send its prices. Check your connection and try again.',
+  outcome: {
+    success: 'Welcome to Odomark GTR. Your new limits apply now.',
+    restored: 'Your subscription is restored.',
+    cancelled: 'The purchase was cancelled. You have not been charged.',
+    failed: 'The store could not complete the purchase. Check your payment method and try again.',
+    pending: 'The purchase is waiting for approval. Once the store confirms it, choose Restore purchases.',
+    nothingToRestore: 'This store account has no subscription to restore.',
+  },
+} as const;

@@ -34,8 +34,7 @@ export const common: Translation<typeof english> = {
   },
   form: {
     choose: 'Choisir',
-    chooseDate: 'Choisir une date',
-    clearField: 'Effacer : {{label}}',
+    clearDate: 'Effacer la date',
     noMatch: 'Aucun résultat pour cette recherche.',
     discardTitle: 'Abandonner vos modifications ?',
     discardMessage: 'Votre saisie n’a pas été enregistrée.',

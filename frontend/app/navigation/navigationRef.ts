@@ -1,0 +1,21 @@
+import { StackActions, createNavigationContainerRef } from '@react-navigation/native';
+import type { StackParams } from './params';
+
+export const navigationRef = createNavigationContainerRef<StackParams>();
+
+let waiting: ReturnType<typeof StackActions.push> | null = null;
+
+/** For links and notifications. The screen waits until the app has started and someone is signed in. */
+export function openScreen<Name extends keyof StackParams>(name: Name, params: StackParams[Name]): void {
+  // A push, because navigating would hand the params to a form of the same name that is already open.
+  waiting = StackActions.push(name, params);
+  openWaitingScreen();
+}
+
+export function openWaitingScreen(): void {
+  if (!waiting || !navigationRef.isReady() || !navigationRef.getRootState()?.routeNames.includes('Tabs'))
+    return;
+  const action = waiting;
+  waiting = null;
+  navigationRef.dispatch(action);
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Input, type InputProps } from '../ui';
+import { FieldFrame } from './FieldFrame';
+import { useField, type FieldProps } from './useField';
+
+export interface TextFieldProps<Values extends FieldValues>
+  extends FieldProps<Values>, Omit<InputProps, 'value' | 'ref'> {
+  findProblem?(text: string): string | undefined;
+}
+
+export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactElement {
+  const { control, name, hint, optional, findProblem, onChangeText, onFocus, ...input } = props;
+  const { value, setValue, invalid, frameProps, inputRef, reveal, focusNext } = useField(props, findProblem);
+  const next: Partial<InputProps> = {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: focusNext,
+  };
+  return (
+    <FieldFrame {...frameProps}>
+      <Input
+        {...(!input.multiline && next)}
+        {...input}
+        ref={inputRef}
+        value={value ?? ''}
+        invalid={invalid}
+        onChangeText={(text) => {
+          setValue(text);
+          onChangeText?.(text);
+        }}
+        onFocus={(event) => {
+          reveal();
+          onFocus?.(event);
+        }}
+      />
+    </FieldFrame>
+  );
+}

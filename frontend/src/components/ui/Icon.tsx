@@ -1,0 +1,14 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { useTextColor, type IconName, type TextColor } from '../../theme';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: TextColor;
+}
+
+/** Hidden from screen readers: whatever holds the icon carries the label. */
+export function Icon({ name, size = 20, color = 'ink' }: IconProps): ReactElement {
+  return <Ionicons name={name} size={size} color={useTextColor(color)} aria-hidden />;
+}
