@@ -2,6 +2,8 @@ import { distanceM } from './geo';
 import { TRACK_RULES } from './rules';
 import type { Point } from './types';
 
+/** This many fixes that agree are believed, whatever came before them. */
+export const CONVINCING_FIXES = 15;
 /** A shorter halt needs no point of its own: the next leg carries its time. */
 const NOTED_HALT_MS = 10_000;
 /** Keeps a vehicle that is parked for days from looking like a stray date. */
@@ -12,14 +14,28 @@ export class Chain {
   /** Kept points that the recorder has not taken yet. */
   readonly waiting: Point[];
   fixCount = 1;
-  hasMoved = false;
   lastTime: number;
+  private hasMoved = false;
   private kept: Point;
 
   constructor(first: Point) {
     this.waiting = [first];
     this.kept = first;
     this.lastTime = first[3];
+  }
+
+  /** Goes on from a point that is already part of the track. */
+  static after(settled: Point): Chain {
+    const chain = new Chain(settled);
+    chain.waiting.pop();
+    chain.fixCount = CONVINCING_FIXES;
+    chain.hasMoved = true;
+    return chain;
+  }
+
+  /** A receiver can repeat one wrong position for minutes, so agreeing is not enough without moving. */
+  get isConvincing(): boolean {
+    return this.hasMoved && this.fixCount >= CONVINCING_FIXES;
   }
 
   /** Takes the fix in, unless no vehicle could have got there, then, from this chain. */

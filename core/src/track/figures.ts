@@ -5,7 +5,7 @@ import { recheckTrack } from './recorder';
 import { TRACK_RULES } from './rules';
 import { simplifyTrack } from './simplify';
 import { tallyOf } from './tally';
-import type { Point, Segment } from './types';
+import type { Fix, Point, Segment } from './types';
 
 const THUMBNAIL_POINTS = 100;
 
@@ -50,4 +50,11 @@ export function isShortRoute({ distanceM, movingDurationS }: Extent): boolean {
 
 export function averageSpeedKmh({ distanceM, movingDurationS }: Extent): number {
   return movingDurationS > 0 ? (distanceM / movingDurationS) * KMH_PER_MPS : 0;
+}
+
+/** The receiver's own figure where it gives one, or else the speed over the segment's last few legs. */
+export function currentSpeedKmh(newest: Fix, segment: Segment): number {
+  if (newest.speedMps) return newest.speedMps * KMH_PER_MPS;
+  const isStanding = tallyOf([segment.slice(-2)]).totals().distanceM === 0;
+  return isStanding ? 0 : averageSpeedKmh(tallyOf([segment.slice(-3)]).totals());
 }

@@ -1,6 +1,7 @@
 export { decodeTrack, encodeTrack } from './codec';
-export { averageSpeedKmh, isShortRoute, routeFigures } from './figures';
+export { averageSpeedKmh, currentSpeedKmh, isShortRoute, routeFigures } from './figures';
 export * from './geo';
+export * from './pieces';
 export * from './profile';
 export { cleanTrack, isAccurate, TrackRecorder } from './recorder';
 export * from './simplify';

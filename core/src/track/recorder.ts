@@ -1,18 +1,15 @@
-import { Chain } from './chain';
+import { Chain, CONVINCING_FIXES } from './chain';
 import { storablePoint } from './codec';
+import { wholeTrack, type TrackPiece } from './pieces';
 import { TRACK_RULES } from './rules';
 import { tallyOf, type Tally, type TrackTotals } from './tally';
 import type { Fix, Point, Segment } from './types';
-
-/** This many fixes that agree are believed, whatever came before them. */
-const CONVINCING_FIXES = 15;
 
 export function isAccurate({ accuracyM }: Fix): boolean {
   return accuracyM === null || accuracyM <= TRACK_RULES.worstAccuracyM;
 }
 
 const areDaysApart = (a: number, b: number): boolean => Math.abs(a - b) > TRACK_RULES.strayAfterMs;
-const isConvincing = (chain: Chain): boolean => chain.hasMoved && chain.fixCount >= CONVINCING_FIXES;
 
 function isLate(t: number, reached: number | undefined): boolean {
   return reached !== undefined && t <= reached && !areDaysApart(t, reached);
@@ -25,28 +22,29 @@ function isLate(t: number, reached: number | undefined): boolean {
  * that the current chain was the wrong one, which is why a chain settles only once it is convincing.
  */
 export class TrackRecorder {
-  private readonly kept: Point[][];
   private readonly tally: Tally;
-  private open: Point[] | null = null;
+  private ended: Segment[] = [];
+  private open: Point[] = [];
   private current: Chain | null = null;
   private rival: Chain | null = null;
   private closedAt: number | undefined;
 
-  /** Carries on after `earlier`, in a new segment. */
-  constructor(earlier: readonly Segment[] = []) {
-    this.kept = earlier.map((segment) => [...segment]);
+  /** Carries on after `earlier`: in its last segment if no fix was missed, or else in a new one. */
+  constructor(earlier: readonly Segment[] = [], isUnbroken = false) {
+    const last = earlier.at(-1)?.at(-1);
     this.tally = tallyOf(earlier);
-    this.closedAt = earlier.at(-1)?.at(-1)?.[3];
+    if (last && isUnbroken) this.current = Chain.after(last);
+    else {
+      this.tally.endSegment();
+      this.closedAt = last?.[3];
+    }
   }
 
-  /** Points that are final. These lists only ever grow. */
-  get settled(): readonly Segment[] {
-    return this.kept;
-  }
-
-  /** Whether the unsettled points belong to the last settled segment or begin another. */
-  get isSegmentOpen(): boolean {
-    return this.open !== null;
+  /** The points that have become final since the last call. */
+  takeSettled(): TrackPiece {
+    const piece = [...this.ended, this.open];
+    [this.ended, this.open] = [[], []];
+    return piece;
   }
 
   /** The few latest points, which later fixes may still change. */
@@ -77,7 +75,7 @@ export class TrackRecorder {
       if (this.rival.fixCount >= needed) this.giveWay(this.current, this.rival);
     } else if (!isLate(point[3], this.rival?.lastTime)) this.rival = new Chain(point);
 
-    if (isConvincing(this.current)) this.settle(this.current.waiting.splice(0));
+    if (this.current.isConvincing) this.settle(this.current.waiting.splice(0));
   }
 
   /** A pause or a stop. Whatever happens until the next fix counts as nothing. */
@@ -95,7 +93,7 @@ export class TrackRecorder {
   }
 
   private giveWay(current: Chain, rival: Chain): void {
-    if (isConvincing(current) || this.isLaterTrip(rival, current)) this.close(current);
+    if (current.isConvincing || this.isLaterTrip(rival, current)) this.close(current);
     this.current = rival;
     this.rival = null;
   }
@@ -104,15 +102,12 @@ export class TrackRecorder {
     if (chain.fixCount === 1 && areDaysApart(chain.lastTime, this.closedAt ?? chain.lastTime)) return;
     this.settle(chain.ending());
     this.tally.endSegment();
-    this.open = null;
+    this.ended.push(this.open);
+    this.open = [];
     this.closedAt = chain.lastTime;
   }
 
   private settle(points: readonly Point[]): void {
-    if (!this.open) {
-      this.open = [];
-      this.kept.push(this.open);
-    }
     for (const point of points) {
       this.open.push(point);
       this.tally.add(point);
@@ -127,11 +122,14 @@ export function cleanTrack(stretches: readonly (readonly Fix[])[]): Segment[] {
     recorder.addAll(fixes);
     recorder.endSegment();
   }
-  return [...recorder.settled];
+  return wholeTrack([recorder.takeSettled()]);
+}
+
+function asFix([lat, lon, alt, t]: Point): Fix {
+  return { lat, lon, alt, t, accuracyM: null, speedMps: null };
 }
 
 /** Holds a track from elsewhere to the recording rules. One that they made comes back unchanged. */
 export function recheckTrack(segments: readonly Segment[]): Segment[] {
-  const asFix = ([lat, lon, alt, t]: Point): Fix => ({ lat, lon, alt, t, accuracyM: null, speedMps: null });
   return cleanTrack(segments.map((segment) => segment.map(asFix)));
 }

@@ -97,8 +97,8 @@ export class Tally {
 export function tallyOf(segments: readonly Segment[]): Tally {
   const tally = new Tally();
   for (const segment of segments) {
-    for (const point of segment) tally.add(point);
     tally.endSegment();
+    for (const point of segment) tally.add(point);
   }
   return tally;
 }

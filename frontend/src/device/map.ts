@@ -5,6 +5,8 @@ export interface RouteMapProps {
   segments: readonly Segment[];
   /** Follows the last point instead of framing the whole route. */
   live?: boolean;
+  /** The map lies in a page that scrolls. */
+  inPage?: boolean;
   label: string;
 }
 

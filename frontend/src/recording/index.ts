@@ -1,0 +1,2 @@
+export * from './controls';
+export { useRecording, type DriveView } from './state';
