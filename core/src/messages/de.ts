@@ -32,6 +32,11 @@ export const de: Messages = {
     purchase_other_account: 'Dieser Kauf gehört zu einem anderen Odomark-Konto.',
     store_unreachable:
       'Der Store hat nicht geantwortet. Dein Kauf bleibt erhalten: Stelle ihn später wieder her.',
+    no_answer: 'Keine Verbindung zu Odomark. Prüfe dein Netz und versuche es erneut.',
+    storage_failed: 'Dieses Handy konnte nicht speichern. Gib Speicherplatz frei und versuche es erneut.',
+    storage_damaged: 'Einige Daten auf diesem Handy sind beschädigt. Der nächste Abgleich holt sie zurück.',
+    entry_damaged: 'Das wurde auf dem Handy beschädigt, bevor es gesendet werden konnte.',
+    edit_lost: 'Eine spätere Änderung von einem anderen Gerät hat diese ersetzt.',
   },
   problems: {
     required: 'Diese Angabe fehlt.',

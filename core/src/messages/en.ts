@@ -29,6 +29,11 @@ export const en = {
     purchase_inactive: 'This subscription is not active.',
     purchase_other_account: 'This purchase belongs to another Odomark account.',
     store_unreachable: 'The store did not answer. Your purchase is safe: try Restore shortly.',
+    no_answer: 'Odomark cannot be reached. Check your connection and try again.',
+    storage_failed: 'This phone could not save. Free up some storage space and try again.',
+    storage_damaged: 'Some data on this phone was damaged. It comes back with the next sync.',
+    entry_damaged: 'This was damaged on the phone before it could be sent.',
+    edit_lost: 'A later change from another device replaced this edit.',
   },
   problems: {
     required: 'This is required.',

@@ -32,6 +32,12 @@ export const fr: Messages = {
     purchase_other_account: 'Cet achat appartient à un autre compte Odomark.',
     store_unreachable:
       'La boutique n’a pas répondu. Votre achat est conservé : essayez bientôt de le restaurer.',
+    no_answer: 'Odomark est injoignable. Vérifiez votre connexion, puis réessayez.',
+    storage_failed: 'Ce téléphone n’a pas pu enregistrer. Libérez de l’espace, puis réessayez.',
+    storage_damaged:
+      'Des données de ce téléphone sont abîmées. Elles reviendront à la prochaine synchronisation.',
+    entry_damaged: 'Cet élément a été abîmé sur le téléphone avant son envoi.',
+    edit_lost: 'Une modification plus récente, faite sur un autre appareil, a remplacé celle-ci.',
   },
   problems: {
     required: 'Ce champ est obligatoire.',

@@ -7,6 +7,7 @@ import { fr } from './fr';
 const MESSAGES: Record<Language, Messages> = { en, fr, de };
 
 const STATUSES: Partial<Record<RefusalCode, number>> = {
+  no_answer: 0,
   bad_request: 400,
   unauthorized: 401,
   forbidden: 403,
@@ -22,6 +23,7 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
   unavailable: 503,
   mail_unavailable: 503,
   store_unreachable: 503,
+  storage_failed: 507,
 };
 
 export interface ErrorBody {
