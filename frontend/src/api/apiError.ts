@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@odomark/core';
+import type { ErrorBody, Language, Refusal } from '@odomark/core';
 
 export const NO_ANSWER = 0;
 
@@ -14,4 +14,19 @@ export class ApiError extends Error {
     this.code = code;
     this.fields = fields;
   }
+
+  static from(refusal: Refusal, language: Language): ApiError {
+    return new ApiError(refusal.status, refusal.toBody(language));
+  }
+}
+
+const WORTH_RETRYING = [401, 408, 429];
+
+/** Whether the server has said no to the request itself, so that sending it again would change nothing. */
+export function isFinalStatus(status: number): boolean {
+  return status >= 400 && status < 500 && !WORTH_RETRYING.includes(status);
+}
+
+export function isFinalRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && isFinalStatus(error.status);
 }
