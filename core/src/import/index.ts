@@ -1,1 +1,16 @@
-export {};
+export type { ExistingRecords } from './candidates';
+export type { ImportEntry } from './entries';
+export * from './file';
+export { fileFaultMessage, rowFaultMessage } from './messages/faults';
+export * from './plan';
+export { IMPORT_CHOICES, type ImportAnswers, type ImportQuestion, type QuestionName } from './questions';
+export {
+  IMPORT_FIELDS,
+  type ImportColumns,
+  type ImportField,
+  type Layout as ImportLayout,
+  type Table as ImportTable,
+} from './sources/source';
+export { finishSteps, type Steps } from './steps';
+export * from './summary';
+export { withoutKnownTracks, type ImportTrack, type TrackPlan } from './tracks';

@@ -1,0 +1,39 @@
+import type { Language } from '../../model';
+import { HEADINGS } from '../headings';
+import { distinctNames, EXPORT_CONTENTS, rowsInScope, type ExportData, type ExportScope } from '../selection';
+import { listSheet } from '../sheets';
+import { workbookParts } from './parts';
+import { summarySheet, type SummaryStyle } from './summary';
+
+/** Who the workbook is for: their language and units, and the app's own words for choices. */
+export interface WorkbookReader extends Pick<SummaryStyle, 'units' | 'choiceLabel' | 'economyLabel'> {
+  language: Language;
+}
+
+export async function exportWorkbook(
+  data: ExportData,
+  scope: ExportScope,
+  reader: WorkbookReader,
+): Promise<Uint8Array> {
+  // Loaded here so that the app does not set it up at launch.
+  const { default: JSZip } = await import('jszip');
+  const style: SummaryStyle = {
+    ...reader,
+    headings: HEADINGS[reader.language],
+    vehicleNames: distinctNames(data.vehicles),
+    distanceUnits: [reader.units.distanceUnit],
+    volumeUnits: [reader.units.volumeUnit],
+  };
+  const lists = rowsInScope(data, scope);
+  const sheets = [
+    summarySheet(data, scope, style),
+    ...EXPORT_CONTENTS.map((contents) => listSheet(contents, lists[contents], style)),
+  ];
+  const archive = new JSZip();
+  for (const [path, xml] of workbookParts(sheets)) archive.file(path, xml, { createFolders: false });
+  return archive.generateAsync({
+    type: 'uint8array',
+    compression: 'DEFLATE',
+    compressionOptions: { level: 1 },
+  });
+}
