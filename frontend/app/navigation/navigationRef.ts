@@ -19,3 +19,9 @@ export function openWaitingScreen(): void {
   waiting = null;
   navigationRef.dispatch(action);
 }
+
+/** True while the user has gone nowhere since signing in, and no link is about to take them anywhere. */
+export function isAtStart(): boolean {
+  const name: string | undefined = navigationRef.getCurrentRoute()?.name;
+  return waiting === null && (name === 'Tabs' || name === 'Garage');
+}

@@ -53,3 +53,9 @@ export function applyLanguage(choice: Language | null): void {
   const language = choice ?? deviceLanguage();
   if (language !== currentLanguage()) void i18n.changeLanguage(language);
 }
+
+/** Calls back with the current language and on each change. */
+export function watchLanguage(listener: (language: Language) => void): void {
+  listener(currentLanguage());
+  i18n.on('languageChanged', () => listener(currentLanguage()));
+}

@@ -1,3 +1,4 @@
+export * from './brandMark';
 export * from './metrics';
 export type { Theme, Tone } from './palettes';
 export * from './symbols';

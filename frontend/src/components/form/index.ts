@@ -16,4 +16,5 @@ export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
 export { useField, type FieldProps } from './useField';
 export { useSubmit } from './useSubmit';
+export { confirmDiscard } from './useUnsavedGuard';
 export { VisibilityField, visibilityOptions } from './VisibilityField';

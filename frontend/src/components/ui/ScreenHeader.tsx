@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { TOUCH_TARGET, space } from '../../theme';
 import { IconButton } from './IconButton';
+import { SyncIndicator } from './SyncIndicator';
 import { Text } from './Text';
 
 export interface HeaderProps {
@@ -27,6 +28,7 @@ export function TabHeader({ title, subtitle, actions }: HeaderProps): ReactEleme
             {subtitle}
           </Text>
         ) : null}
+        <SyncIndicator />
       </View>
     </View>
   );
@@ -66,7 +68,13 @@ export function StackHeader({
 
 const styles = StyleSheet.create({
   tabHeader: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TOUCH_TARGET },
+  titleLine: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TOUCH_TARGET,
+  },
   statusLine: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   count: { flexShrink: 1 },
   stackHeader: {

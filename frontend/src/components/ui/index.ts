@@ -1,3 +1,4 @@
+export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';

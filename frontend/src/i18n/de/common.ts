@@ -44,6 +44,8 @@ export const common: Translation<typeof english> = {
     offline: 'Offline',
     syncing: 'Wird synchronisiert',
     done: 'Synchronisiert',
+    retrying: 'Neuer Versuch',
+    storage: 'Speicherproblem',
     waiting_one: '{{count}} Änderung wartet',
     waiting_other: '{{count}} Änderungen warten',
     attention_one: '{{count}} Änderung ist zu prüfen',

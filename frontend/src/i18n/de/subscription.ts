@@ -7,26 +7,26 @@ export const subscription: Translation<typeof english> = {
   notNow: 'Jetzt nicht',
   upgradeFor: 'Mit dem Abo',
   benefit: {
-    vehicles: 'Bis zu {{vehicles}} Fahrzeuge',
-    photos: '{{photosPerRoute}} Fotos pro Fahrt',
-    members: '{{collaboratorsPerVehicle}} Mitglieder pro Fahrzeug',
+    vehicles: 'Bis zu {{vehicles, number}} Fahrzeuge',
+    photos: '{{photosPerRoute, number}} Fotos pro Fahrt',
+    members: '{{collaboratorsPerVehicle, number}} Mitglieder pro Fahrzeug',
     excel: 'Excel-Export',
   },
   limit: {
     vehicle_limit: {
       title: 'Fahrzeuglimit erreicht',
       free: 'Der kostenlose Tarif umfasst ein eigenes Fahrzeug. Mit dir geteilte Fahrzeuge zählen nicht.',
-      gtr: 'Dein Tarif umfasst {{vehicles}} Fahrzeuge. Lösche eines, um ein weiteres anzulegen.',
+      gtr: 'Dein Tarif umfasst {{vehicles, number}} Fahrzeuge. Lösche eines, um ein weiteres anzulegen.',
     },
     photo_limit: {
       title: 'Fotolimit erreicht',
-      free: 'Der kostenlose Tarif umfasst {{photosPerRoute}} Fotos pro Fahrt.',
-      gtr: 'Eine Fahrt fasst {{photosPerRoute}} Fotos. Entferne eines, um ein weiteres hinzuzufügen.',
+      free: 'Der kostenlose Tarif umfasst {{photosPerRoute, number}} Fotos pro Fahrt.',
+      gtr: 'Eine Fahrt fasst {{photosPerRoute, number}} Fotos. Entferne eines, um ein weiteres hinzuzufügen.',
     },
     collaborator_limit: {
       title: 'Mitgliederlimit erreicht',
       free: 'Im kostenlosen Tarif teilst du ein Fahrzeug mit einer Person. Eine offene Einladung zählt mit.',
-      gtr: 'Ein Fahrzeug hat höchstens {{collaboratorsPerVehicle}} Mitglieder, offene Einladungen eingeschlossen. Entziehe einen Zugriff, um jemand anderen einzuladen.',
+      gtr: 'Ein Fahrzeug hat höchstens {{collaboratorsPerVehicle, number}} Mitglieder, offene Einladungen eingeschlossen. Entziehe einen Zugriff, um jemand anderen einzuladen.',
     },
     excel_limit: {
       title: 'Excel gibt es im Abo',
@@ -79,6 +79,8 @@ export const subscription: Translation<typeof english> = {
     failed:
       'Der Store konnte den Kauf nicht abschließen. Prüfe deine Zahlungsmethode und versuche es erneut.',
     pending: 'Der Kauf wartet auf Freigabe. Sobald der Store ihn bestätigt, wähle „Käufe wiederherstellen“.',
+    unreported:
+      'Odomark war nicht erreichbar. Dein Kauf ist sicher: Wähle „Käufe wiederherstellen“, sobald du online bist.',
     nothingToRestore: 'Dieses Store-Konto hat kein Abo zum Wiederherstellen.',
   },
 };

@@ -1,1 +1,26 @@
-export const auth = {} as const;
+export const auth = {
+  tagline: 'Your drives, costs and renewals in one place.',
+  email: 'E-mail',
+  emailPlaceholder: 'you@example.com',
+  emailHint: 'New or returning, we mail you a code. No password needed.',
+  sendCode: 'Send code',
+  or: 'or',
+  continueWith: 'Continue with {{provider}}',
+  consent: 'By continuing, you accept:',
+  checkMail: 'Check your e-mail',
+  sentTo: 'We sent a six-digit code to {{email}}. It works for ten minutes.',
+  code: 'Code',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in {{seconds, number}} s',
+  resent: 'A new code is on its way.',
+  otherEmail: 'Use another address',
+  expired: 'Your sign-in has ended',
+  signInAgain: 'Sign in again to carry on.',
+  unsent_one: '{{count}} unsent change is safe on this phone. Sign in to the same account to send it.',
+  unsent_other: '{{count}} unsent changes are safe on this phone. Sign in to the same account to send them.',
+  unreadable: {
+    title: 'Odomark cannot open its storage',
+    message: 'Nothing has been erased. Free some space on this phone, then try again.',
+  },
+} as const;

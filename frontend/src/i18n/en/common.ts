@@ -38,6 +38,8 @@ export const common = {
     offline: 'Offline',
     syncing: 'Syncing',
     done: 'Synced',
+    retrying: 'Trying again',
+    storage: 'Storage problem',
     waiting_one: '{{count}} change waiting',
     waiting_other: '{{count}} changes waiting',
     attention_one: '{{count}} change needs attention',

@@ -3,7 +3,6 @@ import { auth } from './auth';
 import { common } from './common';
 import { documents } from './documents';
 import { expenses } from './expenses';
-import { format } from './format';
 import { garage } from './garage';
 import { maintenance } from './maintenance';
 import { members } from './members';
@@ -23,7 +22,6 @@ export const en = {
   common,
   documents,
   expenses,
-  format,
   garage,
   maintenance,
   members,

@@ -4,26 +4,26 @@ export const subscription = {
   notNow: 'Not now',
   upgradeFor: 'Upgrade to get',
   benefit: {
-    vehicles: 'Up to {{vehicles}} vehicles',
-    photos: '{{photosPerRoute}} photos per route',
-    members: '{{collaboratorsPerVehicle}} members per vehicle',
+    vehicles: 'Up to {{vehicles, number}} vehicles',
+    photos: '{{photosPerRoute, number}} photos per route',
+    members: '{{collaboratorsPerVehicle, number}} members per vehicle',
     excel: 'Excel export',
   },
   limit: {
     vehicle_limit: {
       title: 'Vehicle limit reached',
       free: 'The free plan holds one vehicle of your own. Vehicles shared with you do not count.',
-      gtr: 'Your plan holds {{vehicles}} vehicles. Delete one to add another.',
+      gtr: 'Your plan holds {{vehicles, number}} vehicles. Delete one to add another.',
     },
     photo_limit: {
       title: 'Photo limit reached',
-      free: 'The free plan holds {{photosPerRoute}} photos per route.',
-      gtr: 'A route holds {{photosPerRoute}} photos. Remove one to add another.',
+      free: 'The free plan holds {{photosPerRoute, number}} photos per route.',
+      gtr: 'A route holds {{photosPerRoute, number}} photos. Remove one to add another.',
     },
     collaborator_limit: {
       title: 'Member limit reached',
       free: 'The free plan shares a vehicle with one person. A pending invitation counts.',
-      gtr: 'A vehicle holds {{collaboratorsPerVehicle}} members, pending invitations included. Revoke one to invite someone else.',
+      gtr: 'A vehicle holds {{collaboratorsPerVehicle, number}} members, pending invitations included. Revoke one to invite someone else.',
     },
     excel_limit: {
       title: 'Excel needs a subscription',
@@ -73,6 +73,8 @@ export const subscription = {
     cancelled: 'The purchase was cancelled. You have not been charged.',
     failed: 'The store could not complete the purchase. Check your payment method and try again.',
     pending: 'The purchase is waiting for approval. Once the store confirms it, choose Restore purchases.',
+    unreported:
+      'Odomark could not be reached. Your purchase is safe: choose Restore purchases once you are online.',
     nothingToRestore: 'This store account has no subscription to restore.',
   },
 } as const;

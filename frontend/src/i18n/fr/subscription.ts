@@ -7,26 +7,26 @@ export const subscription: Translation<typeof english> = {
   notNow: 'Pas maintenant',
   upgradeFor: 'Avec l’abonnement',
   benefit: {
-    vehicles: 'Jusqu’à {{vehicles}} véhicules',
-    photos: '{{photosPerRoute}} photos par trajet',
-    members: '{{collaboratorsPerVehicle}} membres par véhicule',
+    vehicles: 'Jusqu’à {{vehicles, number}} véhicules',
+    photos: '{{photosPerRoute, number}} photos par trajet',
+    members: '{{collaboratorsPerVehicle, number}} membres par véhicule',
     excel: 'Export Excel',
   },
   limit: {
     vehicle_limit: {
       title: 'Limite de véhicules atteinte',
       free: 'La formule gratuite comprend un véhicule. Ceux que l’on partage avec vous ne comptent pas.',
-      gtr: 'Votre formule comprend {{vehicles}} véhicules. Supprimez-en un pour en ajouter un autre.',
+      gtr: 'Votre formule comprend {{vehicles, number}} véhicules. Supprimez-en un pour en ajouter un autre.',
     },
     photo_limit: {
       title: 'Limite de photos atteinte',
-      free: 'La formule gratuite comprend {{photosPerRoute}} photos par trajet.',
-      gtr: 'Un trajet contient {{photosPerRoute}} photos au plus. Retirez-en une pour en ajouter une autre.',
+      free: 'La formule gratuite comprend {{photosPerRoute, number}} photos par trajet.',
+      gtr: 'Un trajet contient {{photosPerRoute, number}} photos au plus. Retirez-en une pour en ajouter une autre.',
     },
     collaborator_limit: {
       title: 'Limite de membres atteinte',
       free: 'La formule gratuite permet de partager un véhicule avec une personne. Une invitation en attente compte.',
-      gtr: 'Un véhicule compte {{collaboratorsPerVehicle}} membres au plus, invitations comprises. Révoquez un accès pour inviter quelqu’un d’autre.',
+      gtr: 'Un véhicule compte {{collaboratorsPerVehicle, number}} membres au plus, invitations comprises. Révoquez un accès pour inviter quelqu’un d’autre.',
     },
     excel_limit: {
       title: 'Excel nécessite un abonnement',
@@ -79,6 +79,8 @@ export const subscription: Translation<typeof english> = {
     failed: 'La boutique n’a pas pu finaliser l’achat. Vérifiez votre moyen de paiement et réessayez.',
     pending:
       'L’achat attend une validation. Une fois confirmé par la boutique, choisissez Restaurer les achats.',
+    unreported:
+      'Odomark est injoignable. Votre achat est conservé : choisissez Restaurer les achats une fois en ligne.',
     nothingToRestore: 'Ce compte de la boutique n’a aucun abonnement à restaurer.',
   },
 };

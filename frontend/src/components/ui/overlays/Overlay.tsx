@@ -1,15 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { putLayer, removeLayer } from './layers';
 
 interface OverlayProps {
@@ -32,7 +24,7 @@ export function Overlay(props: OverlayProps): ReactElement | null {
 function Layer({ label, onClose, children }: OverlayProps): null {
   const id = useId();
   const navigation = useContext(NavigationContext);
-  const close = useEffectEvent(onClose);
+  useAndroidBack(onClose);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -55,15 +47,6 @@ function Layer({ label, onClose, children }: OverlayProps): null {
       </NavigationContext>,
     );
   });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 
   return null;
 }

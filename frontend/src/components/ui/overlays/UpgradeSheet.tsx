@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../../i18n';
+import { usePlan } from '../../../store/account';
 import { space } from '../../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -20,11 +21,20 @@ const BENEFITS = ['vehicles', 'photos', 'members', 'excel'] as const;
 export function UpgradeSheet({ sheet, limit }: UpgradeSheetProps): ReactElement {
   const t = useT();
   const navigation = useNavigation();
+  const plan = usePlan();
   const title = t(`subscription.limit.${limit}.title`);
 
   function openSubscription(): void {
     sheet.onClose();
     navigation.navigate('Subscription');
+  }
+
+  if (plan === 'gtr') {
+    return (
+      <Sheet {...sheet} title={title} footer={<Button label={t('common.done')} onPress={sheet.onClose} />}>
+        <Text color="muted">{t(`subscription.limit.${limit}.gtr`, { ...PLAN_LIMITS.gtr })}</Text>
+      </Sheet>
+    );
   }
 
   return (
