@@ -29,6 +29,7 @@ interface FormScreenProps<Values extends FieldValues> {
   /** Changes that the form's fields do not hold, such as photos. */
   unsaved?: boolean;
   guard?: boolean;
+  /** Resolves to false to stay on the form. */
   onSubmit(values: Values): Promise<unknown>;
   /** Leaves the screen. Goes back by default. */
   onSaved?(): void;
@@ -53,8 +54,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   const { submit, busy, failure } = useSubmit(
     form,
     async (values) => {
-      await props.onSubmit(values);
-      leave(props.onSaved);
+      if ((await props.onSubmit(values)) !== false) leave(props.onSaved);
     },
     props.fieldNames,
   );
