@@ -42,5 +42,11 @@ export const documents: Translation<typeof english> = {
     ahead_one: '{{document}} läuft morgen ab',
     ahead_other: '{{document}} läuft in {{count}} Tagen ab',
     body: '{{vehicle}} · gültig bis {{day}}',
+    failed:
+      'Die Erinnerungen konnten nicht aktualisiert werden. Odomark versucht es beim nächsten Öffnen erneut.',
   },
+  saved: 'Dokument gespeichert',
+  validUntil: 'Gültig bis {{day}}',
+  expiredOn: 'Abgelaufen am {{day}}',
+  current: 'Aktuell',
 };

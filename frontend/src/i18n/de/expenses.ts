@@ -43,4 +43,5 @@ export const expenses: Translation<typeof english> = {
     missed: 'Davor fehlt ein Ladevorgang',
   },
   missedHint: 'Diese Strecke zählt nicht zum Verbrauch.',
+  saved: 'Ausgabe gespeichert',
 };

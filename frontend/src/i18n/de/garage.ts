@@ -12,7 +12,7 @@ export const garage: Translation<typeof english> = {
       'Füge ein Auto oder Motorrad hinzu, um Fahrten aufzuzeichnen und Kosten, Wartung und Fristen im Blick zu behalten.',
   },
   badge: { owned: 'Eigenes', shared: 'Geteilt', readOnly: 'Nur lesen' },
-  card: { open: '{{name}} öffnen', details: 'Details', fuel: 'Tanken', charging: 'Laden', record: 'Fahren' },
+  card: { details: 'Details', fuel: 'Tanken', charging: 'Laden', record: 'Fahren' },
   alerts: { title: 'Bald fällig ({{count}})', more: '{{count}} weitere anzeigen' },
   due: {
     today: 'Heute',

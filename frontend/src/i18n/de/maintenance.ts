@@ -35,4 +35,5 @@ export const maintenance: Translation<typeof english> = {
   },
   section: { payment: 'Bezahlung', repeat: 'Wiederholen' },
   repeatHint: 'Optional. Bei beiden Angaben zählt, was zuerst eintritt.',
+  saved: 'Wartung gespeichert',
 };

@@ -5,7 +5,7 @@ export const photos: Translation<typeof english> = {
   add: 'Foto hinzufügen',
   camera: 'Foto aufnehmen',
   library: 'Aus Mediathek wählen',
-  position: 'Foto {{position}} von {{total}}',
+  position: 'Foto {{position, number}} von {{total, number}}',
   count_one: '{{count}} Foto',
   count_other: '{{count}} Fotos',
   enlarge: 'Im Vollbild ansehen',
@@ -14,7 +14,7 @@ export const photos: Translation<typeof english> = {
   next: 'Nächstes Foto',
   waiting_one: '{{count}} Foto wartet auf den Upload.',
   waiting_other: '{{count}} Fotos warten auf den Upload.',
-  remove: 'Foto {{position}} entfernen',
+  remove: 'Foto {{position, number}} entfernen',
   removeTitle: 'Dieses Foto entfernen?',
   removeMessage: 'Es verschwindet auf all deinen Geräten aus Odomark.',
   denied: {

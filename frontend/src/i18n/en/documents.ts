@@ -39,5 +39,10 @@ export const documents = {
     ahead_one: '{{document}} expires tomorrow',
     ahead_other: '{{document}} expires in {{count}} days',
     body: '{{vehicle}} · valid until {{day}}',
+    failed: 'Reminders could not be updated. Odomark tries again when you next open it.',
   },
+  saved: 'Document saved',
+  validUntil: 'Valid until {{day}}',
+  expiredOn: 'Expired on {{day}}',
+  current: 'Current',
 } as const;

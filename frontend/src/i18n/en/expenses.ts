@@ -39,4 +39,5 @@ export const expenses = {
     missed: 'I missed a charge before this',
   },
   missedHint: 'Leaves this stretch out of consumption.',
+  saved: 'Expense saved',
 } as const;

@@ -8,7 +8,7 @@ export const garage = {
     message: 'Add a car or motorbike to record its drives and keep its costs, servicing and renewals.',
   },
   badge: { owned: 'Owned', shared: 'Shared', readOnly: 'Read-only' },
-  card: { open: 'Open {{name}}', details: 'Details', fuel: 'Fill up', charging: 'Charge', record: 'Drive' },
+  card: { details: 'Details', fuel: 'Fill up', charging: 'Charge', record: 'Drive' },
   alerts: { title: 'Due soon ({{count}})', more: 'Show {{count}} more' },
   due: {
     today: 'Today',

@@ -31,4 +31,5 @@ export const maintenance = {
   },
   section: { payment: 'Payment', repeat: 'Repeat' },
   repeatHint: 'Optional. With both, it is due at whichever comes first.',
+  saved: 'Maintenance saved',
 } as const;

@@ -2,7 +2,7 @@ export const photos = {
   add: 'Add photo',
   camera: 'Take a photo',
   library: 'Choose from library',
-  position: 'Photo {{position}} of {{total}}',
+  position: 'Photo {{position, number}} of {{total, number}}',
   count_one: '{{count}} photo',
   count_other: '{{count}} photos',
   enlarge: 'View full screen',
@@ -11,7 +11,7 @@ export const photos = {
   next: 'Next photo',
   waiting_one: '{{count}} photo is waiting to upload.',
   waiting_other: '{{count}} photos are waiting to upload.',
-  remove: 'Remove photo {{position}}',
+  remove: 'Remove photo {{position, number}}',
   removeTitle: 'Remove this photo?',
   removeMessage: 'It goes from Odomark on all your devices.',
   denied: {

@@ -48,5 +48,10 @@ export const documents: Translation<typeof english> = {
     ahead_one: '{{document}} : expire demain',
     ahead_other: '{{document}} : expire dans {{count}} jours',
     body: '{{vehicle}} · valable jusqu’au {{day}}',
+    failed: 'Les rappels n’ont pas pu être mis à jour. Odomark réessaiera à la prochaine ouverture.',
   },
+  saved: 'Document enregistré',
+  validUntil: 'Valable jusqu’au {{day}}',
+  expiredOn: 'Expiré le {{day}}',
+  current: 'En cours',
 };

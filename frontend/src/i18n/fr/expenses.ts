@@ -43,4 +43,5 @@ export const expenses: Translation<typeof english> = {
     missed: 'J’ai oublié une recharge avant celle-ci',
   },
   missedHint: 'Exclut cette distance de la consommation.',
+  saved: 'Dépense enregistrée',
 };

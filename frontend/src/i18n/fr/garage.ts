@@ -12,13 +12,7 @@ export const garage: Translation<typeof english> = {
       'Ajoutez une voiture ou une moto pour enregistrer ses trajets et suivre ses dépenses, son entretien et ses échéances.',
   },
   badge: { owned: 'À vous', shared: 'Partagé', readOnly: 'Lecture seule' },
-  card: {
-    open: 'Ouvrir {{name}}',
-    details: 'Détails',
-    fuel: 'Plein',
-    charging: 'Recharge',
-    record: 'Rouler',
-  },
+  card: { details: 'Détails', fuel: 'Plein', charging: 'Recharge', record: 'Rouler' },
   alerts: { title: 'Échéances ({{count}})', more: 'Afficher {{count}} de plus' },
   due: {
     today: 'Aujourd’hui',

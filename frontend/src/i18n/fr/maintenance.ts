@@ -35,4 +35,5 @@ export const maintenance: Translation<typeof english> = {
   },
   section: { payment: 'Paiement', repeat: 'Répéter' },
   repeatHint: 'Facultatif. Avec les deux, la première échéance atteinte compte.',
+  saved: 'Entretien enregistré',
 };

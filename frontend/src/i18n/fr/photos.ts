@@ -5,7 +5,7 @@ export const photos: Translation<typeof english> = {
   add: 'Ajouter une photo',
   camera: 'Prendre une photo',
   library: 'Choisir dans la galerie',
-  position: 'Photo {{position}} sur {{total}}',
+  position: 'Photo {{position, number}} sur {{total, number}}',
   count_one: '{{count}} photo',
   count_other: '{{count}} photos',
   enlarge: 'Afficher en plein écran',
@@ -14,7 +14,7 @@ export const photos: Translation<typeof english> = {
   next: 'Photo suivante',
   waiting_one: '{{count}} photo attend d’être envoyée.',
   waiting_other: '{{count}} photos attendent d’être envoyées.',
-  remove: 'Retirer la photo {{position}}',
+  remove: 'Retirer la photo {{position, number}}',
   removeTitle: 'Retirer cette photo ?',
   removeMessage: 'Elle disparaîtra d’Odomark sur tous vos appareils.',
   denied: {
