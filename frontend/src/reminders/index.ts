@@ -1,0 +1,3 @@
+export { askForReminders, useReminderPermission } from './permission';
+export { useReminders } from './useReminders';
+export { documentName } from './wording';
