@@ -1,0 +1,23 @@
+import type { Expense, ExpenseCategory, ExpenseFields, QuantityUnit, Vehicle } from '@odomark/core';
+
+export type FillCategory = Extract<ExpenseCategory, 'fuel' | 'charging'>;
+
+const RECENT_FILLS = 30;
+const OFFERED_STATIONS = 4;
+
+export function usualFill({ fuelType }: Vehicle): FillCategory {
+  return fuelType === 'electric' ? 'charging' : 'fuel';
+}
+
+/** Gas is sold by the litre in some places and by the kilogram in others, so fuel keeps its last unit. */
+export function usualUnit(category: ExpenseCategory, history: readonly Expense[]): QuantityUnit {
+  if (category === 'charging') return 'kWh';
+  const last = history.find((expense) => expense.category === 'fuel' && expense.quantityUnit !== null);
+  return last?.quantityUnit === 'kg' ? 'kg' : 'L';
+}
+
+/** Where the latest expenses of a category were paid, newest first. */
+export function recentStations(category: ExpenseCategory, history: readonly ExpenseFields[]): string[] {
+  const recent = history.filter((expense) => expense.category === category).slice(0, RECENT_FILLS);
+  return [...new Set(recent.flatMap(({ station }) => station ?? []))].slice(0, OFFERED_STATIONS);
+}
