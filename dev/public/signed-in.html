@@ -5,6 +5,5 @@
   <p>You can close this window.</p>
   <script>
     new BroadcastChannel('odomark.signed-in').postMessage(location.href);
-    close();
   </script>
 </html>
