@@ -1,3 +1,5 @@
 import type { ScreenSet } from '../navigation/screenSet';
+import { RecordScreen } from './RecordScreen';
+import { SaveRouteScreen } from './SaveRouteScreen';
 
-export const recordScreens = {} satisfies ScreenSet;
+export const recordScreens = { Record: RecordScreen, SaveRoute: SaveRouteScreen } satisfies ScreenSet;

@@ -7,8 +7,6 @@ import { Drive } from './drive';
 import { useRecording } from './state';
 import { eraseDrive, readDrive, readDriver } from './storedDrive';
 
-const SILENT_AFTER_MS = 30_000;
-
 const mutex = new Mutex();
 let drive: Drive | null = null;
 
@@ -76,8 +74,8 @@ export function openRecording(userId: string): Promise<void> {
         await drive?.commit();
         drive = await load(userId);
       }
-      if (drive?.isRecording && drive.isAbandoned) await halt('paused');
-      else if (drive?.isRecording) await restartReceiver(drive);
+      if (drive?.isAbandoned) await halt('paused');
+      else if (drive?.isSilent) await restartReceiver(drive);
       useRecording.setState({ openedFor: userId, isUnreadable: false });
     } catch {
       useRecording.setState({ openedFor: null, isUnreadable: true });
@@ -88,8 +86,7 @@ export function openRecording(userId: string): Promise<void> {
 /** For each return to the foreground, the only time at which Android lets the receiver start. */
 export function reviveReceiver(): Promise<void> {
   return inTurn(async () => {
-    const isSilent = Date.now() - (drive?.reading?.at ?? 0) > SILENT_AFTER_MS;
-    if (drive?.isRecording && isSilent) await restartReceiver(drive);
+    if (drive?.isSilent) await restartReceiver(drive);
   });
 }
 
@@ -128,7 +125,13 @@ export function discardRecording(): Promise<void> {
   return inTurn(async () => {
     if (!drive) return;
     if (drive.isRecording) await halt('stopped');
-    await eraseDrive(drive.userId);
+    const { userId } = drive;
     drive = null;
+    await eraseDrive(userId);
   });
+}
+
+/** The route is safe by now, so a copy that could not be removed is simply left for the next launch. */
+export function clearSavedRecording(): Promise<void> {
+  return discardRecording().catch(() => undefined);
 }

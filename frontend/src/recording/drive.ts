@@ -17,6 +17,7 @@ import { extendTrail } from './trail';
 
 /** Android may restart the JavaScript engine between two fixes. That is no gap in the drive. */
 const UNBROKEN_WITHIN_MS = 10_000;
+const SILENT_AFTER_MS = 30_000;
 const ABANDONED_AFTER_MS = 30 * 60_000;
 /** Stopping this far short of the limit leaves room for points that have not settled. */
 const SPARE_POINTS = 1000;
@@ -29,9 +30,9 @@ function followsOn(track: readonly Segment[], fixes: readonly Fix[]): boolean {
 /** One unsaved drive, from Start until it is saved or discarded. */
 export class Drive {
   readonly userId: string;
-  head: DriveHead;
   notice: DriveNotice | null = null;
-  reading: Reading | null = null;
+  private head: DriveHead;
+  private reading: Reading | null = null;
   private readonly journal: Journal;
   private readonly recorder: TrackRecorder;
   private trail: TrackPiece;
@@ -58,10 +59,14 @@ export class Drive {
     return this.head.status === 'recording';
   }
 
+  get isSilent(): boolean {
+    return this.isRecording && Date.now() - (this.reading?.at ?? 0) > SILENT_AFTER_MS;
+  }
+
   /** Killed so long ago that the user has probably arrived, and would not expect to be followed. */
   get isAbandoned(): boolean {
-    const heardAt = this.reading?.at ?? this.outline().at(-1)?.at(-1)?.[3] ?? 0;
-    return Date.now() - heardAt > ABANDONED_AFTER_MS;
+    const reached = this.outline().at(-1)?.at(-1)?.[3] ?? 0;
+    return this.isRecording && this.reading === null && Date.now() - reached > ABANDONED_AFTER_MS;
   }
 
   /** How many more points fit in a route that the server will take. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { services } from '../device/services';
+import { parseStored } from '../sync/storage/values';
 
 const headSchema = z.object({
   routeId: z.string(),
@@ -33,14 +34,6 @@ async function keysOf(userId: string): Promise<string[]> {
   return (await services().keyValue.keys()).filter((key) => key.startsWith(folder(userId)));
 }
 
-function parseHead(text: string): DriveHead | null {
-  try {
-    return headSchema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
-}
-
 export async function readDriver(): Promise<string | null> {
   const [userId] = await services().keyValue.getMany([DRIVER_KEY]);
   return userId ?? null;
@@ -53,7 +46,7 @@ export async function readDrive(userId: string): Promise<StoredDrive | null> {
   const found = (await keysOf(userId))
     .filter((key) => key !== headKey(userId))
     .map((key) => key.split('/').slice(-2));
-  const storedHead = parseHead(headText);
+  const storedHead = parseStored(headSchema, headText);
   const routeId = storedHead?.routeId ?? found[0]?.[0];
   if (routeId === undefined) return null;
 

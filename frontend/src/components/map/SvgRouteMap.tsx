@@ -45,7 +45,7 @@ function Drawing({
           <RouteLine segments={segments} camera={camera} size={size} look={live ? 'live' : 'finished'} />
         </Svg>
       </View>
-      {hasRoute && <ScaleBar label={scale.label} width={scale.metres / camera.metresPerPixel} />}
+      {hasRoute && <ScaleBar label={scale.label()} width={scale.metres / camera.metresPerPixel} />}
       {hasRoute && <MapButtons onZoom={zoomBy} onRecentre={isMoved ? reset : undefined} />}
     </>
   );

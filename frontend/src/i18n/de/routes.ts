@@ -56,8 +56,6 @@ export const routes: Translation<typeof english> = {
       'Trage für {{vehicle}} zwei Ausgaben mit Kilometerstand ein, um zu sehen, was eine Fahrt kostet.',
   },
   photos: 'Fotos',
-  photoCount_one: '{{count}} Foto',
-  photoCount_other: '{{count}} Fotos',
   sharing: 'Teilen',
   form: { editTitle: 'Fahrt bearbeiten', title: 'Titel' },
   protection: {

@@ -44,8 +44,6 @@ export const routes = {
     unknown: 'Log two expenses with odometer readings for {{vehicle}} to see what a drive costs.',
   },
   photos: 'Photos',
-  photoCount_one: '{{count}} photo',
-  photoCount_other: '{{count}} photos',
   sharing: 'Sharing',
   form: { editTitle: 'Edit route', title: 'Title' },
   protection: {

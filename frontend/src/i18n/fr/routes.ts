@@ -52,8 +52,6 @@ export const routes: Translation<typeof english> = {
       'Saisissez deux dépenses avec relevé du compteur pour {{vehicle}} afin de connaître le coût d’un trajet.',
   },
   photos: 'Photos',
-  photoCount_one: '{{count}} photo',
-  photoCount_other: '{{count}} photos',
   sharing: 'Partage',
   form: { editTitle: 'Modifier le trajet', title: 'Titre' },
   protection: {

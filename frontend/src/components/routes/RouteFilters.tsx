@@ -1,0 +1,50 @@
+import type { Route, Visibility } from '@odomark/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useT } from '../../i18n';
+import { useVehicles } from '../../store/vehicles';
+import { visibilityOptions } from '../form';
+import { Chips } from '../ui';
+import { vehicleOption } from './vehicleOption';
+
+export const ALL = 'all';
+
+export interface RouteFilter {
+  vehicleId: string;
+  visibility: Visibility | typeof ALL;
+}
+
+export const NO_FILTER: RouteFilter = { vehicleId: ALL, visibility: ALL };
+
+export function matches(route: Route, { vehicleId, visibility }: RouteFilter): boolean {
+  return (
+    (vehicleId === ALL || route.vehicleId === vehicleId) &&
+    (visibility === ALL || route.visibility === visibility)
+  );
+}
+
+export interface RouteFilterProps {
+  filter: RouteFilter;
+  onFilter(filter: RouteFilter): void;
+}
+
+export function RouteFilters({ filter, onFilter }: RouteFilterProps): ReactElement {
+  const t = useT();
+  const vehicles = useVehicles();
+  return (
+    <View>
+      <Chips
+        label={t('routes.filter.vehicle')}
+        options={[{ value: ALL, label: t('routes.filter.allVehicles') }, ...vehicles.map(vehicleOption)]}
+        value={filter.vehicleId}
+        onChange={(vehicleId) => onFilter({ ...filter, vehicleId })}
+      />
+      <Chips<RouteFilter['visibility']>
+        label={t('routes.filter.visibility')}
+        options={[{ value: ALL, label: t('common.all') }, ...visibilityOptions(t)]}
+        value={filter.visibility}
+        onChange={(visibility) => onFilter({ ...filter, visibility })}
+      />
+    </View>
+  );
+}

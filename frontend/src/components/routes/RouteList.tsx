@@ -1,0 +1,81 @@
+import type { Route } from '@odomark/core';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useT } from '../../i18n';
+import { useLoaded, useRoutes } from '../../store/entries';
+import { syncNow } from '../../store/online';
+import { space } from '../../theme';
+import { EmptyState, ScreenScroll, SkeletonList } from '../ui';
+import { RouteCard } from './RouteCard';
+import { NO_FILTER, RouteFilters, type RouteFilterProps } from './RouteFilters';
+import { SnapshotTaker } from './SnapshotTaker';
+
+interface RouteListProps extends RouteFilterProps {
+  shown: readonly Route[];
+}
+
+// A new route belongs at the top, in view, and not above the row that was first before it.
+const KEEP_TOP_IN_VIEW = { disabled: true };
+
+const renderRoute = ({ item }: { item: Route }): ReactElement => <RouteCard route={item} />;
+const keyOf = (route: Route): string => route.id;
+
+export function RouteList({ shown, filter, onFilter }: RouteListProps): ReactElement {
+  const t = useT();
+  const navigation = useNavigation();
+  const isLoaded = useLoaded('routes');
+  const hasRoutes = useRoutes().length > 0;
+  const [refreshing, setRefreshing] = useState(false);
+
+  function refresh(): void {
+    setRefreshing(true);
+    void syncNow().then(() => setRefreshing(false));
+  }
+
+  if (!hasRoutes) {
+    const record = (): void => navigation.navigate('Tabs', { screen: 'Record' });
+    return (
+      <ScreenScroll>
+        {isLoaded ? (
+          <EmptyState
+            icon="map-outline"
+            title={t('routes.empty.title')}
+            message={t('routes.empty.message')}
+            action={{ label: t('routes.empty.action'), icon: 'navigate', onPress: record }}
+          />
+        ) : (
+          <SkeletonList count={3} height={160} />
+        )}
+      </ScreenScroll>
+    );
+  }
+
+  return (
+    <>
+      {isLoaded && <SnapshotTaker />}
+      <RouteFilters filter={filter} onFilter={onFilter} />
+      <FlashList
+        key={`${filter.vehicleId} ${filter.visibility}`}
+        data={shown}
+        renderItem={renderRoute}
+        keyExtractor={keyOf}
+        contentContainerStyle={styles.list}
+        maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
+        refreshing={refreshing}
+        onRefresh={refresh}
+        ListEmptyComponent={
+          <EmptyState
+            icon="funnel-outline"
+            tone="neutral"
+            title={t('routes.noMatch.title')}
+            action={{ label: t('routes.noMatch.action'), onPress: () => onFilter(NO_FILTER) }}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingHorizontal: space.gutter, paddingVertical: space.sm } });

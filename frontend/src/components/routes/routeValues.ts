@@ -1,0 +1,20 @@
+import type { RouteFields } from '@odomark/core';
+import { checkedEntry } from '../form';
+
+export const NO_VEHICLE = 'none';
+
+export type RouteValues = Omit<RouteFields, 'vehicleId'> & { vehicleId: string };
+
+export function toRouteValues({
+  vehicleId,
+  title,
+  visibility,
+  protectionOn,
+  protectionRadiusM,
+}: RouteFields): RouteValues {
+  return { vehicleId: vehicleId ?? NO_VEHICLE, title, visibility, protectionOn, protectionRadiusM };
+}
+
+export function toRouteFields({ vehicleId, ...others }: RouteValues): RouteFields {
+  return checkedEntry('routes', { ...others, vehicleId: vehicleId === NO_VEHICLE ? null : vehicleId });
+}
