@@ -6,7 +6,10 @@ import { registerPlugins } from './http/plugins';
 import { registerEndpoints } from './http/registerEndpoints';
 import { RequestLog, requestIdOf } from './http/requestLog';
 import { accountHandlers } from './routes/accountHandlers';
+import { photoFiles } from './routes/photos';
+import { registerStoreNotifications } from './routes/purchases';
 import { recordHandlers } from './routes/recordHandlers';
+import { webPages } from './routes/webPages';
 import type { Services } from './serverServices';
 import { sessionChecker } from './services/auth/sessionChecker';
 
@@ -29,5 +32,8 @@ export async function buildServer(services: Services): Promise<FastifyInstance> 
   await registerPlugins(app);
   await registerOpenApi(app);
   registerEndpoints(app, { ...accountHandlers, ...recordHandlers });
+  registerStoreNotifications(app);
+  await app.register(photoFiles);
+  await app.register(webPages);
   return app;
 }

@@ -30,7 +30,7 @@ const general = z.object({
   requestsPerMinute: count.default(12_000),
   codesPerAddress: count.default(6),
   codesPerIp: count.default(100),
-  signInReturnUrls: list.default([]),
+  signInReturnUrls: list.pipe(z.array(address(/./, 'https://app.example.com'))).default([]),
   storeProductIds: list.default(['odomark.gtr.monthly', 'odomark.gtr.yearly']),
   termsUrl: webAddress.optional(),
   privacyUrl: webAddress.optional(),
@@ -73,16 +73,18 @@ const groups = {
     clientEmail: required,
     privateKey,
     pushEmail: required.optional(),
+    pushKeysUrl: webAddress.default('https://www.googleapis.com/oauth2/v3/certs'),
     apiUrl: webAddress.default('https://androidpublisher.googleapis.com'),
     tokenUrl: webAddress.default('https://oauth2.googleapis.com/token'),
   }),
 };
 
 type Groups = { [Name in keyof typeof groups]: z.output<(typeof groups)[Name]> };
+type PhotoPlace = Pick<Groups, 's3'> | { s3?: undefined; photoDir: string };
 
 export type Environment = Record<string, string | undefined>;
 export type GroupSettings<Name extends keyof Groups> = Groups[Name];
-export type Settings = z.output<typeof general> & Partial<Groups>;
+export type Settings = z.output<typeof general> & Partial<Groups> & PhotoPlace;
 
 function variableName(...path: PropertyKey[]): string {
   return path.join('_').replace(/[A-Z]/g, '_$&').toUpperCase();

@@ -2,13 +2,15 @@ import {
   EntitlementEntity,
   SessionEntity,
   UserEntity,
-  changeEntitlements,
   grantPlan,
+  saveEntitlement,
   type Services,
 } from '@odomark/backend';
 import { Refusal, emailSchema } from '@odomark/core';
 import type { FastifyInstance } from 'fastify';
 import type { MailCatcher } from './mailCatcher';
+import type { StorePurchase } from './stores/purchase';
+import type { Stores } from './stores/stores';
 
 /** What only the passing of time or an operator could do to an account. */
 export type Controls = Record<'endSignIns' | 'grantPlan' | 'lapsePlan', (email: string) => Promise<void>>;
@@ -29,9 +31,9 @@ export function createControls({ dataSource: { manager } }: Services): Controls 
     async lapsePlan(email) {
       const userId = await idOf(email);
       const expiresAt = new Date(Date.now() - 60_000);
-      await changeEntitlements(manager, userId, (db) =>
-        db.update(EntitlementEntity, { userId }, { expiresAt }),
-      );
+      for (const held of await manager.findBy(EntitlementEntity, { userId })) {
+        await saveEntitlement(manager, { ...held, expiresAt });
+      }
     },
   };
 }
@@ -48,4 +50,15 @@ export function registerControls(app: FastifyInstance, controls: Controls, mail:
       return reply.code(204).send();
     });
   }
+}
+
+/** What the app's billing stand-in buys from and restores from. */
+export function registerShop(app: FastifyInstance, stores: Stores): void {
+  const receiptOf = ({ platform, receipt }: StorePurchase): object => ({ platform, receipt });
+  app.post<{ Body: Partial<StorePurchase> }>('/dev/purchases', async ({ body }) =>
+    receiptOf(stores.buy(body)),
+  );
+  app.get<{ Querystring: { accountId?: string } }>('/dev/purchases', async ({ query }) =>
+    stores.purchases.filter(({ accountId }) => accountId === query.accountId).map(receiptOf),
+  );
 }

@@ -5,12 +5,15 @@ import {
   createLogger,
   openServices,
   readSettings,
+  startScheduler,
   type Environment,
   type Services,
 } from '@odomark/backend';
-import { createControls, registerControls, type Controls } from './controls';
+import { createControls, registerControls, registerShop, type Controls } from './controls';
 import { ensureDatabase } from './database';
+import { startIdentityProvider, type IdentityProvider } from './identityProvider';
 import { startMailCatcher, type CaughtMail, type MailCatcher } from './mailCatcher';
+import { startStores, type Stores } from './stores/stores';
 
 export interface DevServerOptions {
   /** 0 takes a free one. */
@@ -19,6 +22,8 @@ export interface DevServerOptions {
   photoDir: string;
   /** Serves the local network, for a phone. Anyone on it can then read the sign-in codes. */
   lan?: boolean;
+  /** Whether jobs run on their schedule, as they do unless this is false. */
+  jobs?: boolean;
   /** Settings that replace the ones chosen here. */
   environment?: Environment;
   onMail?(mail: CaughtMail): void;
@@ -30,6 +35,8 @@ export interface DevServer extends Controls {
   url: string;
   services: Services;
   mail: MailCatcher;
+  provider: IdentityProvider;
+  stores: Stores;
   close(): Promise<void>;
 }
 
@@ -53,28 +60,46 @@ function lanAddress(): string {
 
 /** The real server, with local stand-ins at the addresses of the outside services. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const host = options.lan ? lanAddress() : '127.0.0.1';
-  await ensureDatabase(options.databaseUrl);
-  const mail = await startMailCatcher(options.onMail);
-  const settings = readSettings({
-    ...DEV_ENVIRONMENT,
-    DATABASE_URL: options.databaseUrl,
-    PHOTO_DIR: options.photoDir,
-    SMTP_URL: mail.url,
-    ...options.environment,
-  });
-  const log = createLogger(settings.logLevel, options.onLog && { write: options.onLog });
-  const services = await openServices(settings, log);
-  const controls = createControls(services);
-  const app = await buildServer(services);
-  registerControls(app, controls, mail);
-  await app.listen({ port: options.port, host: options.lan ? '0.0.0.0' : host });
-  // The port is known only now.
-  settings.publicUrl = `http://${host}:${(app.server.address() as AddressInfo).port}`;
-
+  const closers: (() => unknown)[] = [];
   async function close(): Promise<void> {
-    await app.close();
-    await Promise.all([services.dataSource.destroy(), mail.close()]);
+    while (closers.length > 0) await closers.pop()?.();
   }
-  return { ...controls, url: settings.publicUrl, services, mail, close };
+
+  try {
+    const host = options.lan ? lanAddress() : '127.0.0.1';
+    await ensureDatabase(options.databaseUrl);
+    const [mail, provider, stores] = await Promise.all([
+      startMailCatcher(options.onMail),
+      startIdentityProvider(host),
+      startStores(),
+    ]);
+    closers.push(mail.close, provider.close, stores.close);
+
+    const settings = readSettings({
+      ...DEV_ENVIRONMENT,
+      ...provider.environment,
+      ...stores.environment,
+      DATABASE_URL: options.databaseUrl,
+      PHOTO_DIR: options.photoDir,
+      SMTP_URL: mail.url,
+      ...options.environment,
+    });
+    const log = createLogger(settings.logLevel, options.onLog && { write: options.onLog });
+    const services = await openServices(settings, log);
+    closers.push(() => services.dataSource.destroy());
+    if (options.jobs ?? true) closers.push((await startScheduler(services)).stop);
+
+    const controls = createControls(services);
+    const app = await buildServer(services);
+    closers.push(() => app.close());
+    registerControls(app, controls, mail);
+    registerShop(app, stores);
+    await app.listen({ port: options.port, host: options.lan ? '0.0.0.0' : host });
+    // The port is known only now.
+    settings.publicUrl = `http://${host}:${(app.server.address() as AddressInfo).port}`;
+    return { ...controls, url: settings.publicUrl, services, mail, provider, stores, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

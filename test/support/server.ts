@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { JOBS } from '@odomark/backend';
 import { startDevServer, type DevServer, type DevServerOptions } from '../../dev/server';
 import { createClient, signIn, type Client, type TestUser } from './client';
 import { createDatabase } from './database';
@@ -11,6 +12,8 @@ export interface TestServer extends DevServer {
   /** Signed out. */
   guest: Client;
   signIn(email?: string): Promise<TestUser>;
+  /** No job runs by itself here. */
+  runJob(name: keyof typeof JOBS): Promise<void>;
   query<Row = Record<string, unknown>>(text: string, values?: unknown[]): Promise<Row[]>;
 }
 
@@ -28,6 +31,7 @@ export async function startTestServer(options: Partial<DevServerOptions> = {}): 
 
   const server = await startDevServer({
     port: 0,
+    jobs: false,
     ...options,
     databaseUrl: database.url,
     photoDir,
@@ -42,6 +46,7 @@ export async function startTestServer(options: Partial<DevServerOptions> = {}): 
     photoDir,
     guest: createClient(server.url),
     signIn: (email) => signIn(server, email),
+    runJob: (name) => JOBS[name].run(server.services),
     query: (text, values) => server.services.dataSource.query(text, values),
     close: () => server.close().finally(cleanUp),
   };

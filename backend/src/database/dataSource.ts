@@ -20,7 +20,13 @@ function connection(url: string): { type: 'postgres'; url: string } {
 /** Has a connection of its own, free of the limit on a query's time. Closing it releases the lock. */
 async function migrate(url: string): Promise<void> {
   const migrations = [...accountMigrations, ...recordMigrations];
-  const dataSource = await new DataSource({ ...connection(url), migrations }).initialize();
+  const dataSource = await new DataSource({ ...connection(url), migrations })
+    .initialize()
+    .catch((cause: NodeJS.ErrnoException) => {
+      throw new Error(`Could not use PostgreSQL at DATABASE_URL (${cause.message || cause.code}).`, {
+        cause,
+      });
+    });
   try {
     const runner = dataSource.createQueryRunner();
     await runner.query(`SELECT pg_advisory_lock(hashtext('odomark migrations'))`);
@@ -41,6 +47,7 @@ export async function openDatabase(
     poolSize: settings.databasePoolSize,
     extra: {
       keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
       // Prepared statements go with their connection, so keep it through quiet spells.
       idleTimeoutMillis: 300_000,
       statement_timeout: QUERY_TIMEOUT_MS,

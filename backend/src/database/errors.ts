@@ -6,7 +6,7 @@ const PASSING_CODES =
   /^((08|40|53|57)...|25006|25P03|55000|E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN))$/;
 // node-postgres gives these no code.
 const PASSING_MESSAGES =
-  /Connection terminated|timeout exceeded when trying to connect|Query read timeout|is not queryable|^connect ENOENT/;
+  /Connection terminated|timeout exceeded when trying to connect|is not queryable|^connect ENOENT/;
 
 /** Whether the same request may succeed in a moment. */
 export function isPassingFailure(error: unknown): boolean {

@@ -1,4 +1,4 @@
-import type { Plan, ProfileFields } from '@odomark/core';
+import type { Plan, ProfileFields, Stamps } from '@odomark/core';
 import { EntitySchema } from 'typeorm';
 
 export interface User extends ProfileFields {
@@ -7,7 +7,8 @@ export interface User extends ProfileFields {
   avatarKey: string | null;
   plan: Plan;
   planExpiresAt: Date | null;
-  stamps: object;
+  /** Empty until the first edit. */
+  stamps: Partial<Stamps>;
   createdAt: Date;
   updatedAt: Date;
   /** Set until the job erases the row. Such a row has no username, and TypeORM's finds leave it out. */

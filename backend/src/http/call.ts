@@ -30,6 +30,10 @@ const queueHeaders = z.object({
     .optional(),
 });
 
+export function bearerTokenOf({ headers }: FastifyRequest): string {
+  return /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+}
+
 export function languageOf(request: FastifyRequest): Language {
   return (new Negotiator(request).language([...LANGUAGES]) as Language | undefined) ?? 'en';
 }

@@ -15,6 +15,7 @@ function toRefusal(error: unknown): Refusal {
 export function refusalFor(error: unknown, request: FastifyRequest): Refusal {
   const refusal = toRefusal(error);
   if (refusal.status >= 500) request.log.error({ err: error }, refusal.code);
+  else if (refusal.cause) request.log.warn({ err: refusal.cause }, refusal.code);
   return refusal;
 }
 

@@ -1,4 +1,5 @@
 import {
+  LIMITS,
   Refusal,
   endpoints,
   schemaProblems,
@@ -16,11 +17,21 @@ export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown):
   throw new Refusal('invalid', schemaProblems(parsed.error.issues.slice(0, MAX_PROBLEMS)));
 }
 
+/** zod checks every item of a list before its length, which takes seconds for a list of a million. */
+function refuseLongLists(body: unknown): void {
+  if (typeof body !== 'object' || body === null || Array.isArray(body)) return;
+  for (const [field, value] of Object.entries(body)) {
+    if (Array.isArray(value) && value.length > LIMITS.batchItems)
+      throw new Refusal('invalid', { [field]: 'tooMany' });
+  }
+}
+
 export function parseRequest<Name extends EndpointName>(
   name: Name,
   sent: { params?: unknown; query?: unknown; body?: unknown },
 ): EndpointRequest<Name> {
   const { params, query, body }: Endpoint = endpoints[name];
+  refuseLongLists(sent.body);
   return {
     params: params && parse(params, sent.params),
     query: query && parse(query, sent.query ?? {}),

@@ -6,16 +6,38 @@ import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { DEVICE_HEADER, Refusal, SEQUENCE_HEADER, SERVER_TIME_HEADER } from '@odomark/core';
 import type { FastifyInstance } from 'fastify';
 import { readAccessToken } from '../services/auth/tokens';
+import { bearerTokenOf } from './call';
 import { REQUEST_ID_HEADER } from './requestLog';
+
+/** Many clients name JSON as the type of every request, with or without a body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+/** A connection that was busy when the server began to close would otherwise be kept alive, and hold it open. */
+function hangUpWhenClosing(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) reply.header('connection', 'close');
+    done();
+  });
+}
 
 /** What every request passes through, in order. */
 export async function registerPlugins(app: FastifyInstance): Promise<void> {
   const { settings } = app.services;
+  acceptEmptyJson(app);
+  hangUpWhenClosing(app);
 
   app.decorateRequest('bearer', null);
   app.addHook('onRequest', (request, reply, done) => {
-    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.bearer = token ? readAccessToken(settings, token) : null;
+    request.bearer = readAccessToken(settings, bearerTokenOf(request));
     reply.header(REQUEST_ID_HEADER, request.id).header('cache-control', 'no-store');
     done();
   });

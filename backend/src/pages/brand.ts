@@ -27,3 +27,8 @@ export const DARK: typeof LIGHT = {
   dangerInk: '#FCA5A5',
   dangerTint: '#35171E',
 };
+
+export const MARK = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64" aria-hidden="true">
+  <rect width="64" height="64" rx="14" fill="${LIGHT.action}"/>
+  <path d="M19.300 45.700a18 18 0 1 1 25.400 0M32 33l8-8" fill="none" stroke="${LIGHT.onAction}" stroke-width="6" stroke-linecap="round"/>
+</svg>`;

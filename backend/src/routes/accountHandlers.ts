@@ -1,5 +1,13 @@
 import { authHandlers } from './auth';
+import { photoHandlers } from './photos';
 import { profileHandlers } from './profile';
+import { purchaseHandlers } from './purchases';
 import { statusHandlers } from './status';
 
-export const accountHandlers = { ...statusHandlers, ...authHandlers, ...profileHandlers };
+export const accountHandlers = {
+  ...statusHandlers,
+  ...authHandlers,
+  ...profileHandlers,
+  ...photoHandlers,
+  ...purchaseHandlers,
+};

@@ -3,13 +3,23 @@ import { Refusal } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
 import { UserEntity, type User } from '../../entities/user';
 
-/** The id of the account with this verified address, which is made if there is none. */
-export async function accountFor(db: EntityManager, email: string): Promise<string> {
+export interface FoundAccount {
+  userId: string;
+  newAccount: boolean;
+}
+
+export function randomUsername(): string {
+  return `driver${randomInt(1_000_000, 10_000_000)}`;
+}
+
+/** The account with this verified address, which is made if there is none. */
+export async function accountFor(db: EntityManager, email: string): Promise<FoundAccount> {
+  const id = randomUUID();
   for (;;) {
     const user = await db.findOneBy(UserEntity, { email });
-    if (user) return user.id;
+    if (user) return { userId: user.id, newAccount: user.id === id };
     // Nothing is inserted if the name is taken, or if another request has just made the account.
-    const values = { id: randomUUID(), email, username: `driver${randomInt(1_000_000, 10_000_000)}` };
+    const values = { id, email, username: randomUsername() };
     await db.createQueryBuilder().insert().into(UserEntity).values(values).orIgnore().execute();
   }
 }

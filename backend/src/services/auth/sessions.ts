@@ -4,6 +4,7 @@ import { sql } from '../../database/sql';
 import { SessionEntity, type StoredSession } from '../../entities/signIn';
 import type { OpenCall } from '../../http/handler';
 import { readProfile } from '../account/profile';
+import type { FoundAccount } from '../account/users';
 import { issueTokens, readRefreshToken } from './tokens';
 
 // Long enough for a motorbike that is laid up all winter.
@@ -14,7 +15,7 @@ async function describe({ db, services }: OpenCall, session: StoredSession): Pro
   return { ...issueTokens(services.settings, session), user };
 }
 
-export async function startSession(call: OpenCall, userId: string): Promise<Session> {
+export async function startSession(call: OpenCall, { userId, newAccount }: FoundAccount): Promise<Session> {
   const session = {
     id: randomUUID(),
     userId,
@@ -22,7 +23,7 @@ export async function startSession(call: OpenCall, userId: string): Promise<Sess
     expiresAt: new Date(Date.now() + IDLE_LIFETIME_MS),
   };
   await call.db.insert(SessionEntity, session);
-  return describe(call, session);
+  return { ...(await describe(call, session)), newAccount };
 }
 
 /**

@@ -1,36 +1,45 @@
-import type { EntityManager } from 'typeorm';
-import { EntitlementEntity } from '../../entities/entitlement';
-import { UserEntity } from '../../entities/user';
-import { lockUser } from '../account/users';
+import { In, type EntityManager } from 'typeorm';
+import { EntitlementEntity, type Entitlement } from '../../entities/entitlement';
+import { UserEntity, type User } from '../../entities/user';
+import { accountChanged } from '../changes/accountChanged';
 
-/** Runs a change to a user's entitlements, then sets their plan by the one that lasts longest. */
-export async function changeEntitlements(
-  manager: EntityManager,
-  userId: string,
-  change: (db: EntityManager) => Promise<unknown>,
-): Promise<void> {
-  await manager.transaction(async (db) => {
-    const user = await lockUser(db, userId);
-    await change(db);
-    const longest = await db.findOne(EntitlementEntity, {
-      where: { userId, replaced: false },
-      order: { expiresAt: { direction: 'DESC', nulls: 'FIRST' } },
+/** A user's plan is that of their longest entitlement. */
+async function settlePlan(db: EntityManager, user: User): Promise<void> {
+  const longest = await db.findOne(EntitlementEntity, {
+    where: { userId: user.id, replaced: false },
+    order: { expiresAt: { direction: 'DESC', nulls: 'FIRST' } },
+  });
+  const plan = longest ? 'gtr' : 'free';
+  const planExpiresAt = longest?.expiresAt ?? null;
+  if (plan === user.plan && planExpiresAt?.getTime() === user.planExpiresAt?.getTime()) return;
+  await db.update(UserEntity, { id: user.id }, { plan, planExpiresAt });
+  await accountChanged(db, user.id);
+}
+
+/** Writes an entitlement, and with it the plan of its user and of anyone who held it before. */
+export function saveEntitlement(manager: EntityManager, entitlement: Entitlement): Promise<void> {
+  const { platform, originalTransactionId, userId } = entitlement;
+  return manager.transaction(async (db) => {
+    const before = await db.findOneBy(EntitlementEntity, { platform, originalTransactionId });
+    const users = await db.find(UserEntity, {
+      where: { id: In([userId, before?.userId ?? userId]) },
+      order: { id: 'ASC' },
+      lock: { mode: 'for_no_key_update' },
     });
-    const plan = longest ? 'gtr' : 'free';
-    const planExpiresAt = longest?.expiresAt ?? null;
-    if (plan === user.plan && planExpiresAt?.getTime() === user.planExpiresAt?.getTime()) return;
-    await db.update(UserEntity, { id: userId }, { plan, planExpiresAt });
+    await db.upsert(EntitlementEntity, entitlement, ['platform', 'originalTransactionId']);
+    for (const user of users) await settlePlan(db, user);
   });
 }
 
 /** Gives Odomark GTR without a purchase, until `expiresAt` or with no end. It replaces an earlier grant. */
-export async function grantPlan(
-  manager: EntityManager,
-  userId: string,
-  expiresAt: Date | null,
-): Promise<void> {
-  const grant = { originalTransactionId: userId, userId, productId: 'gtr', expiresAt, checkedAt: new Date() };
-  await changeEntitlements(manager, userId, (db) =>
-    db.upsert(EntitlementEntity, { platform: 'operator', ...grant }, ['platform', 'originalTransactionId']),
-  );
+export function grantPlan(db: EntityManager, userId: string, expiresAt: Date | null): Promise<void> {
+  return saveEntitlement(db, {
+    platform: 'operator',
+    originalTransactionId: userId,
+    userId,
+    productId: 'gtr',
+    expiresAt,
+    replaced: false,
+    checkedAt: new Date(),
+  });
 }

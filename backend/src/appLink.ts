@@ -1,0 +1,2 @@
+/** What every link that opens the app begins with. */
+export const APP_LINK = 'odomark://';
