@@ -30,7 +30,7 @@ export function RoutesScreen({ navigation, route: { params } }: TabScreenProps<'
 
   const segments = (
     <View style={styles.segments}>
-      <Segmented
+      <Segmented<typeof segment>
         label={t('routes.show')}
         value={segment}
         onChange={setSegment}
