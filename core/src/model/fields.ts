@@ -39,6 +39,7 @@ export const emailSchema = z
 export const usernameSchema = z
   .string()
   .trim()
+  .overwrite((name) => name.replace(/^@/, ''))
   .regex(/^[A-Za-z0-9_.-]{3,20}$/, problem('badUsername'));
 
 export const amountSchema = z

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { GarageAlerts } from '../../src/components/garage/alerts/GarageAlerts';
 import { VehicleGrid } from '../../src/components/garage/vehicle/VehicleGrid';
+import { PendingInvitations } from '../../src/components/members/PendingInvitations';
 import { Button, EmptyState, Screen, showUpgradePrompt, SkeletonList } from '../../src/components/ui';
 import { useT } from '../../src/i18n';
 import { useFirstPullDone } from '../../src/store/syncStatus';
@@ -36,6 +37,7 @@ export function GarageScreen({ navigation }: TabScreenProps<'Garage'>): ReactEle
         )
       }
     >
+      <PendingInvitations />
       {isEmpty && !pulled && <SkeletonList count={2} height={280} />}
       {isEmpty && pulled && (
         <EmptyState

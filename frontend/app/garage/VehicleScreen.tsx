@@ -6,6 +6,7 @@ import { ExpensesTab } from '../../src/components/garage/expenses/ExpensesTab';
 import { Gone } from '../../src/components/garage/Gone';
 import { MaintenanceTab } from '../../src/components/garage/maintenance/MaintenanceTab';
 import { OverviewTab } from '../../src/components/garage/vehicle/OverviewTab';
+import { MembersTab } from '../../src/components/members/MembersTab';
 import { StatsTab } from '../../src/components/stats/StatsTab';
 import { IconButton, Screen, TabStrip } from '../../src/components/ui';
 import { useFormat } from '../../src/format';
@@ -20,6 +21,7 @@ const TABS: { name: VehicleTab; needs: Action; Content: ComponentType<{ vehicle:
   { name: 'maintenance', needs: 'readRecords', Content: MaintenanceTab },
   { name: 'documents', needs: 'readRecords', Content: DocumentsTab },
   { name: 'stats', needs: 'readRecords', Content: StatsTab },
+  { name: 'members', needs: 'manageMembers', Content: MembersTab },
 ];
 
 export function VehicleScreen({ navigation, route }: ScreenProps<'Vehicle'>): ReactElement {

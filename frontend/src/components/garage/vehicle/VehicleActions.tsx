@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useT } from '../../../i18n';
 import { deleteEntry, saveEntry } from '../../../store/entries';
 import { useMay } from '../../../store/vehicles';
+import { LeaveVehicle } from '../../members/LeaveVehicle';
 import { Button, Row, RowGroup, Section } from '../../ui';
 import { confirmVehicleDeletion } from './confirmVehicleDeletion';
 
@@ -67,6 +68,7 @@ export function VehicleActions({ vehicle }: VehicleActionsProps): ReactElement {
           onPress={remove}
         />
       )}
+      <LeaveVehicle vehicle={vehicle} />
     </Section>
   );
 }

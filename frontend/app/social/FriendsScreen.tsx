@@ -1,0 +1,27 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { FoundUsers } from '../../src/components/social/FoundUsers';
+import { FriendLists } from '../../src/components/social/FriendLists';
+import { Screen, SearchBox } from '../../src/components/ui';
+import { useT } from '../../src/i18n';
+import { syncNow } from '../../src/store/online';
+
+const TYPING_PAUSE_MS = 250;
+
+export function FriendsScreen(): ReactElement {
+  const t = useT();
+  const [typed, setTyped] = useState('');
+  const [search, setSearch] = useState('');
+
+  useEffect(() => void syncNow(), []);
+  useEffect(() => {
+    const timer = setTimeout(() => setSearch(typed.trim()), typed ? TYPING_PAUSE_MS : 0);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  return (
+    <Screen back title={t('social.friends')}>
+      <SearchBox label={t('social.search')} value={typed} onChange={setTyped} />
+      {search ? <FoundUsers search={search} /> : <FriendLists />}
+    </Screen>
+  );
+}
