@@ -12,6 +12,7 @@ export * from './odometer';
 export * from './privacy';
 export * from './reminders';
 export * from './servicing';
+export * from './sharing';
 export * from './stats';
 export * from './sync';
 export * from './track';

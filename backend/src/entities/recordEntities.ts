@@ -1,3 +1,20 @@
-import type { EntitySchema } from 'typeorm';
+import { DocumentEntity, ExpenseEntity, MaintenanceEntity } from './records';
+import { RouteEntity, RouteTrackEntity, RouteViewEntity, ZoneEntity } from './route';
+import { BlockEntity, FriendshipEntity, LikeEntity, MemberEntity, ReportEntity } from './sharing';
+import { VehicleEntity } from './vehicle';
 
-export const recordEntities: EntitySchema[] = [];
+export const recordEntities = [
+  VehicleEntity,
+  ExpenseEntity,
+  MaintenanceEntity,
+  DocumentEntity,
+  RouteEntity,
+  RouteTrackEntity,
+  RouteViewEntity,
+  ZoneEntity,
+  LikeEntity,
+  FriendshipEntity,
+  BlockEntity,
+  MemberEntity,
+  ReportEntity,
+];

@@ -1,6 +1,8 @@
 export { applyWrite } from './applyWrite';
+export * from './decideWrite';
 export type { EntryChange, EntryWrite, RowLookup } from './entryWrite';
 export { changedFields } from './fieldGroups';
-export { firstStamps, mergeFields, stampOf, type Stamp, type Stamps } from './merge';
+export { firstStamps, mergeFields, stampFields, stampOf, type Stamp, type Stamps } from './merge';
 export * from './paths';
 export * from './rows';
+export { requireStanding, type Holdings } from './writeAccess';

@@ -38,11 +38,17 @@ export function stampOf(
   return device === undefined || sequence === undefined ? { at } : { at, source: { device, sequence } };
 }
 
-function advance(held: GroupStamp | undefined, { at, source }: Stamp): GroupStamp {
+function isRepeat(held: GroupStamp, { source }: Stamp): boolean {
+  return source !== undefined && source.sequence <= (held.sequences?.[source.device] ?? -1);
+}
+
+function advance(held: GroupStamp, stamp: Stamp): GroupStamp {
+  const { at, source } = stamp;
+  const isNext = source && !isRepeat(held, stamp);
   return {
-    at: Math.max(at, held?.at ?? at),
+    at: Math.max(at, held.at),
     device: source?.device,
-    sequences: source ? { ...held?.sequences, [source.device]: source.sequence } : held?.sequences,
+    sequences: isNext ? { ...held.sequences, [source.device]: source.sequence } : held.sequences,
   };
 }
 
@@ -50,14 +56,14 @@ function heldStamp(stamps: Stamps, field: string): GroupStamp {
   return stamps.edited?.[groupOf(field)] ?? stamps.created;
 }
 
-function judge(held: GroupStamp, { at, source }: Stamp): 'wins' | 'loses' | 'repeat' {
-  if (source && source.sequence <= (held.sequences?.[source.device] ?? -1)) return 'repeat';
-  if (source && source.device === held.device) return 'wins';
-  return at >= held.at ? 'wins' : 'loses';
+function judge(held: GroupStamp, stamp: Stamp): 'wins' | 'loses' | 'repeat' {
+  if (isRepeat(held, stamp)) return 'repeat';
+  if (stamp.source && stamp.source.device === held.device) return 'wins';
+  return stamp.at >= held.at ? 'wins' : 'loses';
 }
 
 export function firstStamps(stamp: Stamp): Stamps {
-  return { created: advance(undefined, stamp) };
+  return { created: advance({ at: stamp.at }, stamp) };
 }
 
 /** Records that a write has set these fields. */

@@ -1,3 +1,4 @@
+import { endpoints, type EndpointName, type Write } from '../api';
 import { ENTRY_KINDS, RECORD_KINDS, idSchema, type EntryKind, type RecordKind } from '../model';
 
 /** What a queued write is aimed at. */
@@ -21,4 +22,14 @@ export function parseWritePath(path: string): WriteTarget | null {
   const kind = KINDS_WITH_ID.find((known) => known === name);
   const id = idSchema.safeParse(rest).data;
   return kind && id ? { kind, id } : null;
+}
+
+const ENDPOINT_AT = new Map(
+  Object.entries(endpoints).map(([name, { method, path }]) => [`${method} ${path}`, name as EndpointName]),
+);
+
+/** The call that a queued write stands for. Deleting the account is never queued. */
+export function writeEndpoint(method: Write['method'], target: WriteTarget): EndpointName | undefined {
+  const name = ENDPOINT_AT.get(`${method} ${target.kind === 'profile' ? '/me' : `/${target.kind}/:id`}`);
+  return name === 'deleteAccount' ? undefined : name;
 }

@@ -1,0 +1,64 @@
+import {
+  decideWrite,
+  decodeTrack,
+  routeEnds,
+  routeFigures,
+  type EntryWrite,
+  type Route,
+} from '@odomark/core';
+import type { EntityManager } from 'typeorm';
+import { RouteTrackEntity } from '../../entities/route';
+import { lockCounters } from '../changes/counters';
+import type { SentWrite, Written } from '../entries/sentWrite';
+import { deleteRows, storeRows } from '../entries/storeRows';
+import { loadWorkingSet } from '../entries/workingSet';
+import { discardPhotosOf } from '../photos/discard';
+import { isSharedAlike, shareRoute, type Track } from './protection';
+
+/** Parts a PUT from its track, and gives it the figures that the track yields. */
+function measured(sent: EntryWrite<'routes'>): { write: EntryWrite<'routes'>; track?: Track } {
+  if (sent.method !== 'PUT') return { write: sent };
+  const { polyline, ...fields } = sent.fields as typeof sent.fields & { polyline: string };
+  const segments = decodeTrack(polyline);
+  return {
+    write: { ...sent, fields: { ...fields, ...routeFigures(segments) } },
+    track: { polyline, ends: routeEnds(segments) },
+  };
+}
+
+/** Gives null for a deletion. A track is written once: a PUT to an existing route changes only its fields. */
+export function writeRoute(
+  manager: EntityManager,
+  userId: string,
+  sent: SentWrite<'routes'>,
+): Promise<Written<'routes'> | null> {
+  const { write, track } = measured(sent.write);
+  const routeId = write.id;
+  const vehicleIds = write.fields?.vehicleId ? [write.fields.vehicleId] : [];
+  const holder = { id: userId, revised: false };
+
+  return manager.transaction(async (db) => {
+    await lockCounters(db, 'user', [userId]);
+    await lockCounters(db, 'vehicle', vehicleIds);
+    const held = await loadWorkingSet(db, userId, ['routes'], [routeId, ...vehicleIds]);
+    const before = held.rowOf('routes', routeId);
+    const { changes, lostFields } = decideWrite(write, sent.stamp, held, Date.now());
+    const [change] = changes;
+    if (!change) return before ? { ...before, lostFields } : null;
+    if (!change.row) {
+      await deleteRows(db, 'routes', holder, [routeId]);
+      await discardPhotosOf(db, 'routes', [routeId]);
+      return null;
+    }
+
+    const route = change.row as Route;
+    await storeRows(db, 'routes', holder, [{ ...route, stamps: change.stamps }]);
+    if (!before && track) {
+      await db.insert(RouteTrackEntity, { ...track, routeId });
+      await shareRoute(db, route, track);
+    } else if (before && !isSharedAlike(before, route)) {
+      await shareRoute(db, route, await db.findOneByOrFail(RouteTrackEntity, { routeId }));
+    }
+    return { ...route, lostFields };
+  });
+}

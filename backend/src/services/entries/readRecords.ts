@@ -1,0 +1,41 @@
+import { Refusal, daySchema, may, type EntryRows, type Page, type RecordKind } from '@odomark/core';
+import type { EntityManager } from 'typeorm';
+import { selectList } from '../../database/fieldSql';
+import { sql } from '../../database/sql';
+import { requireRight, standingOn } from '../access/standingOn';
+import { pageSql, pageValues, toPage, type PageQuery } from './paging';
+import { ROW_FIELDS, statementPer } from './tables';
+
+const oneSql = statementPer(
+  (kind: RecordKind) => `SELECT ${selectList(ROW_FIELDS[kind])} FROM ${kind} WHERE id = $1`,
+);
+
+const listSql = statementPer((kind: RecordKind) => {
+  const selection = `SELECT ${selectList(ROW_FIELDS[kind])} FROM ${kind} WHERE vehicle_id = $1`;
+  return pageSql(selection, kind === 'documents' ? 'expiry_date' : 'date', 'id');
+});
+
+/** To someone who may not read it, a record does not exist. */
+export async function readRecord<Kind extends RecordKind>(
+  db: EntityManager,
+  userId: string,
+  kind: Kind,
+  id: string,
+): Promise<EntryRows[Kind]> {
+  const [row] = await sql<EntryRows[Kind]>(db, oneSql(kind), [id]);
+  const standing = row && (await standingOn(db, userId, { kind: 'vehicles', id: row.vehicleId }));
+  if (!standing || !may('readRecords', standing)) throw new Refusal('not_found');
+  return row;
+}
+
+export async function listRecords<Kind extends RecordKind>(
+  db: EntityManager,
+  userId: string,
+  kind: Kind,
+  vehicleId: string,
+  query: PageQuery,
+): Promise<Page<EntryRows[Kind]>> {
+  await requireRight(db, userId, 'readRecords', { kind: 'vehicles', id: vehicleId });
+  const rows = await sql<EntryRows[Kind]>(db, listSql(kind), [vehicleId, ...pageValues(query, daySchema)]);
+  return toPage(rows, query, (row: EntryRows[RecordKind]) => ('date' in row ? row.date : row.expiryDate));
+}

@@ -1,0 +1,4 @@
+export * from './friendships';
+export * from './invites';
+export * from './routeZones';
+export * from './served';
