@@ -10,7 +10,7 @@ import {
   type EntryKind,
   type PhotoTarget,
 } from '@odomark/core';
-import axios from 'axios';
+import axios, { type AxiosError } from 'axios';
 import type { DevServer } from '../server';
 
 export interface DemoEntry {
@@ -34,6 +34,9 @@ export interface DemoUser {
 
 export async function signInAs(server: DevServer, email: string): Promise<DemoUser> {
   const http = axios.create({ baseURL: `${server.url}/api`, proxy: false });
+  http.interceptors.response.use(null, ({ config, response, message }: AxiosError) => {
+    throw new Error(`The demo's call to ${config?.url} failed: ${JSON.stringify(response?.data ?? message)}`);
+  });
   const user: DemoUser = {
     async call(name, input) {
       const { params, query, body } = input as { params?: { id: string }; query?: object; body?: object };
@@ -47,13 +50,11 @@ export async function signInAs(server: DevServer, email: string): Promise<DemoUs
     async save(entries) {
       const updatedAt = new Date().toISOString();
       for (let sent = 0; sent < entries.length; sent += LIMITS.batchItems) {
-        const items = entries
-          .slice(sent, sent + LIMITS.batchItems)
-          .map(({ kind, id, fields }) => ({
-            method: 'PUT' as const,
-            path: `/${kind}/${id}`,
-            body: { ...fields, updatedAt },
-          }));
+        const items = entries.slice(sent, sent + LIMITS.batchItems).map(({ kind, id, fields }) => ({
+          method: 'PUT' as const,
+          path: `/${kind}/${id}`,
+          body: { ...fields, updatedAt },
+        }));
         const results = await user.call('sendBatch', { body: { items } });
         const refused = results.items.find(({ status }) => status >= 400);
         if (refused) throw new Error(`The server refused a demo entry: ${JSON.stringify(refused.body)}`);

@@ -23,10 +23,10 @@ export function DevPanel({ children }: { children: ReactNode }): ReactElement {
   }
   return (
     <View role="dialog" aria-label="Dev panel" style={styles.cover}>
-      <ScrollView style={styles.drawer} contentContainerStyle={styles.content}>
-        {children}
+      <View style={styles.drawer}>
+        <ScrollView>{children}</ScrollView>
         <Action label="Close the dev panel" onPress={() => setOpen(false)} />
-      </ScrollView>
+      </View>
       <Pressable aria-hidden tabIndex={-1} onPress={() => setOpen(false)} style={styles.shade} />
     </View>
   );
@@ -45,7 +45,13 @@ const styles = StyleSheet.create({
   },
   letters: { color: palette.text, fontSize: 9, fontWeight: '800', textAlign: 'center' },
   cover: { position: 'absolute', inset: 0, flexDirection: 'row' },
-  drawer: { flexGrow: 0, width: 290, backgroundColor: palette.ground },
-  content: { paddingHorizontal: 16, paddingVertical: 48 },
+  drawer: {
+    width: 290,
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingTop: 48,
+    paddingBottom: 32,
+    backgroundColor: palette.ground,
+  },
   shade: { flex: 1, backgroundColor: palette.shade },
 });

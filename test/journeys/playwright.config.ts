@@ -11,6 +11,10 @@ export default defineConfig({
   // Long enough for a slow two-core machine. No journey asserts on time.
   timeout: 120_000,
   expect: { timeout: 15_000 },
+  projects: [
+    { name: 'journeys', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts' },
+  ],
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-IE',

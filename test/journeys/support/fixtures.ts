@@ -1,4 +1,5 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { seedDemo, type Demo } from '../../../dev/demo/seedDemo';
 import { startTestServer, type TestServer, type TestUser } from '../../support';
 import { startAppServer } from './appServer';
 import { chromiumFor } from './chromium';
@@ -9,6 +10,8 @@ interface PhoneOptions extends BrowserContextOptions {
   path?: string;
   /** Runs before the app loads, to set a clock for example. */
   prepare?(page: Page): Promise<unknown>;
+  /** For a journey that crashes a screen on purpose. */
+  mayCrash?: boolean;
 }
 
 interface TestFixtures {
@@ -23,6 +26,8 @@ interface TestFixtures {
 interface WorkerFixtures {
   appUrl: string;
   server: TestServer;
+  /** The demo account. The worker's tests share it, so they leave it as it is. */
+  demo: Demo;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -46,15 +51,22 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   launchOptions: [({ server }, use) => use(chromiumFor(server.url)), { scope: 'worker' }],
 
+  demo: [async ({ server }, use) => use(await seedDemo(server)), { scope: 'worker' }],
+
   user: async ({ server }, use) => use(await server.signIn()),
 
   async openPhone({ browser, server, appUrl }, use) {
     const contexts = [];
     const uncaught = [];
-    await use(async (user, { path = '/', prepare, ...options } = {}) => {
+    await use(async (user, { path = '/', prepare, mayCrash, ...options } = {}) => {
       const context = await browser.newContext({ baseURL: appUrl, ...options });
       contexts.push(context);
       context.on('weberror', (failure) => uncaught.push(failure.error().stack || failure.error().message));
+      context.on('console', (message) => {
+        // React logs an error that it hands to a boundary, with its stack.
+        const crashed = message.type() === 'error' && /\n\s+at /.test(message.text());
+        if (crashed && !mayCrash) uncaught.push(message.text());
+      });
       const phone = new Phone(await context.newPage(), user, server);
       await prepare?.(phone.page);
       await phone.page.goto(path);
