@@ -19,8 +19,7 @@ export type { NewEntry } from '../sync/actions/entries';
 
 function useReadFromDisk(kind: ListedKind): void {
   const view = useEngine((engine) => engine.view, null);
-  // A read that fails is tried again by the next pull or screen.
-  useEffect(() => void view?.load([kind]).catch(() => undefined), [view, kind]);
+  useEffect(() => void view?.load([kind]), [view, kind]);
 }
 
 function useList<Kind extends ListedKind>(kind: Kind, vehicleId?: string): readonly EntryRows[Kind][] {

@@ -1,6 +1,7 @@
 import {
   Refusal,
   changedFields,
+  decodeTrack,
   encodeTrack,
   routeFigures,
   writtenFields,
@@ -75,8 +76,11 @@ export function saveRoute(
   return submit(engine, async () => {
     await view.load(AFFECTED.routes);
     if (view.row('routes', id) || queue.createdIds('routes').has(id)) return undefined;
-    const item = queue.number({ ...creation(engine, 'routes', id, fields), figures: routeFigures(segments) });
-    await tracks.write(id, encodeTrack(segments));
+    const polyline = encodeTrack(segments);
+    // Read back as the server will read it, so that the figures and the limits are the same.
+    const figures = routeFigures(decodeTrack(polyline));
+    const item = queue.number({ ...creation(engine, 'routes', id, fields), figures });
+    await tracks.write(id, polyline);
     await queue.append([item]);
     return item;
   });

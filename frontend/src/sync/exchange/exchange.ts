@@ -116,11 +116,11 @@ export class Exchange {
     void this.sync();
   }
 
-  /** Reads and sorts the lists before they are opened. A screen that needs one that failed here asks again. */
+  /** Reads and sorts the lists before they are opened. */
   private async readAhead(): Promise<void> {
     const { view, cache } = this.parts;
     for (const kind of LISTED_KINDS) {
-      await view.load([kind]).catch(() => undefined);
+      await view.load([kind]);
       view.list(kind);
     }
     if (cache.damaged) this.pullSoon();

@@ -1,5 +1,6 @@
 import {
   changedFields,
+  isRecordKind,
   routeFiguresSchema,
   writtenFields,
   type Change,
@@ -7,7 +8,7 @@ import {
   type EntryRows,
 } from '@odomark/core';
 import type { Parts } from '../parts';
-import type { Draft } from '../queue/item';
+import { isEntryItem, parentOf, type Draft, type QueueItem } from '../queue/item';
 import { readableVehicleIds, type Cache } from '../storage/cache';
 import { ownThenOldest } from '../view/orders';
 
@@ -62,4 +63,28 @@ export async function giveBack({ cache, queue }: Parts, changes: readonly Change
     ...drafts.map((draft) => queue.number(draft)),
     ...doubtful.map(({ sent, hold, ...item }) => item),
   ]);
+}
+
+/**
+ * New entries that the server acknowledged and a later pull did not bring. A restore between the two leaves
+ * the cursor usable, so they are offered once more. Where another device has deleted one, that comes to nothing.
+ */
+export function vanished(
+  { cache, view }: Parts,
+  acknowledged: readonly QueueItem[],
+  changes: readonly Change[],
+): QueueItem[] {
+  const pulled = new Set(changes.map(({ id }) => id));
+  const vehicleIds = readableVehicleIds(cache.account);
+  const items: QueueItem[] = [];
+  for (const item of acknowledged) {
+    const id = item.entryId;
+    if (!isEntryItem(item) || item.method !== 'PUT' || item.restores) continue;
+    const known = item.kind === 'vehicles' ? vehicleIds : cache.shards[item.kind].rows;
+    if (known.has(id) || pulled.has(id) || view.isDeletedHere(id)) continue;
+    if (isRecordKind(item.kind) && !vehicleIds.has(parentOf(item) ?? '')) continue;
+    if (item.kind === 'vehicles') vehicleIds.add(id);
+    items.push({ ...item, sent: undefined, restores: true });
+  }
+  return items;
 }

@@ -1,7 +1,7 @@
 import type { Change } from '@odomark/core';
 import type { Parts } from '../parts';
 import { isEntryItem, type QueueItem } from '../queue/item';
-import { giveBack } from './giveBack';
+import { giveBack, vanished } from './giveBack';
 
 /** One pass through the change feed. Pages gather in memory and land together, so screens never show half of it. */
 export class Pull {
@@ -49,7 +49,9 @@ export class Pull {
     cache.apply(changes, cursor, whole);
     if (hasNews) view.rebuild();
     await cache.save();
-    await queue.remove([...this.covered.filter(({ id }) => queue.get(id)?.sent), ...this.createdAfterAll()]);
+    const acknowledged = (): QueueItem[] => this.covered.filter(({ id }) => queue.get(id)?.sent);
+    await queue.put(vanished(this.parts, acknowledged(), changes));
+    await queue.remove([...acknowledged(), ...this.createdAfterAll()]);
     await photoFiles.sweep();
   }
 

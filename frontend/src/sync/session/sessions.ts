@@ -131,8 +131,8 @@ export class Sessions {
     return this.lock.runExclusive(async () => {
       await engine.close();
       try {
-        await onDisk(this.env.keyValue.removeMany([EXPIRED_KEY]));
         await onDisk(this.env.secret.clear());
+        await onDisk(this.env.keyValue.removeMany([EXPIRED_KEY]));
         await clearUp();
       } finally {
         this.store.setState({ status: 'signedOut', expired: null, engine: null });

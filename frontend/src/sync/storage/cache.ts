@@ -60,7 +60,7 @@ export class Cache {
     storedKeys: readonly string[],
     profile: Profile,
   ): Promise<Cache> {
-    const [text] = await storage.read([HEAD_KEY]);
+    const [text] = await storage.read([HEAD_KEY]).catch(() => []);
     const head = parseStored(headSchema, text);
     const account = { profile, vehicles: [], members: [], friendships: [], blocked: [] };
     const damaged = !head && text !== null;

@@ -30,10 +30,10 @@ export class Shards<Row extends StoredRow> {
     private readonly prefix: string,
   ) {}
 
-  /** Returns whether every shard was whole. A damaged one counts as empty. */
+  /** Returns whether every shard was whole. One that is damaged or cannot be read counts as empty. */
   async load(storedKeys: readonly string[]): Promise<boolean> {
     const keys = storedKeys.filter((key) => key.startsWith(this.prefix));
-    const texts = await this.storage.read(keys);
+    const texts = await this.storage.read(keys).catch(() => []);
     keys.forEach((key, index) => {
       const stored = parseStored(shardSchema, texts[index]) as Row[] | undefined;
       const rows = stored?.filter(({ id }) => !this.rows.has(id)) ?? [];

@@ -93,10 +93,7 @@ export class View {
   }
 
   private async read(kind: ListedKind): Promise<void> {
-    await this.cache.load(kind).catch((error: unknown) => {
-      this.loads.delete(kind);
-      throw error;
-    });
+    await this.cache.load(kind);
     this.loaded.add(kind);
     this.rebuild();
   }

@@ -1,0 +1,116 @@
+import { LIMITS, type Point } from '@odomark/core';
+import { expect, test } from 'vitest';
+import { addPhotos, removePhoto } from '../../frontend/src/sync/actions/photos';
+import { NOT_A_PHOTO, PHOTO, Phone, drive, expense, newDriver, newOwner, serverForThisFile } from './support';
+
+const server = serverForThisFile();
+
+const add = (phone: Phone, target, uris = [PHOTO]) => phone.run((engine) => addPhotos(engine, target, uris));
+
+test('photos show at once, are limited offline too, and follow their route to the server', async () => {
+  const { user, phone } = await newDriver(server);
+  await phone.setOnline(false);
+  const id = await phone.add('routes', { title: 'Coast' });
+  await add(phone, { kind: 'routes', id }, [PHOTO, PHOTO, PHOTO]);
+  await expect(add(phone, { kind: 'routes', id })).rejects.toMatchObject({ code: 'photo_limit' });
+  const { photoKeys } = phone.view.row('routes', id);
+  await phone.launch();
+  expect(photoKeys.map((key) => phone.engine.photoFiles.store.getState()[key])).toEqual([
+    PHOTO,
+    PHOTO,
+    PHOTO,
+  ]);
+
+  phone.line.failOnce('uploadPhoto', 'lostReply');
+  await phone.setOnline(true);
+  await phone.wait(1000);
+  expect(await user.call('getRoute', { params: { id } })).toMatchObject({ photoKeys });
+  expect(phone.disk.everything()).not.toContain(PHOTO);
+});
+
+test('a slow photo holds up no record', async () => {
+  const { user, phone, car } = await newOwner(server);
+  phone.line.failOnce('uploadPhoto', 'slowReply');
+  await add(phone, { kind: 'vehicles', id: car });
+  const id = await phone.add('expenses', expense(car));
+  expect(await user.call('getExpense', { params: { id } })).toMatchObject({ id });
+  expect(phone.engine.queue.all()).toMatchObject([{ kind: 'photos' }]);
+});
+
+test('a photo removed while its upload is on the way does not stay on the server', async () => {
+  const { user, phone, car } = await newOwner(server);
+  const target = { kind: 'vehicles', id: car } as const;
+  phone.line.failOnce('uploadPhoto', 'slowReply');
+  await add(phone, target);
+  await phone.run((engine) => removePhoto(engine, target, phone.view.row('vehicles', car).photoKeys[0]));
+  phone.line.deliverSlowReplies();
+  await phone.wait(0);
+  expect(await user.call('getVehicle', { params: target })).toMatchObject({ photoKeys: [] });
+  expect(phone.engine.queue.all()).toEqual([]);
+});
+
+test('removing a new avatar does not bring back the old one', async () => {
+  const { user, phone } = await newDriver(server);
+  await add(phone, { kind: 'avatar' });
+  await phone.setOnline(false);
+  await add(phone, { kind: 'avatar' });
+  await phone.run((engine) => removePhoto(engine, { kind: 'avatar' }, phone.view.state.profile.avatarKey));
+  expect(phone.view.state.profile.avatarKey).toBeNull();
+
+  await phone.setOnline(true);
+  expect(await user.call('getProfile')).toMatchObject({ avatarKey: null });
+  expect(phone.engine.queue.all()).toEqual([]);
+});
+
+test('a refused photo goes to Needs attention with its file, and the next is sent', async () => {
+  const { phone, car } = await newOwner(server);
+  await add(phone, { kind: 'vehicles', id: car }, [NOT_A_PHOTO, PHOTO]);
+  expect(phone.attention).toMatchObject([{ hold: { code: 'not_an_image' } }]);
+  expect([...phone.disk.files.values()]).toEqual([NOT_A_PHOTO]);
+  expect(phone.view.row('vehicles', car).photoKeys).toHaveLength(1);
+});
+
+test('a new phone fetches the user’s tracks newest first, and drops a deleted route’s', async () => {
+  const { user, phone } = await newDriver(server);
+  const ids = {};
+  for (const day of [2, 3, 1]) ids[day] = await phone.add('routes', { title: `Day ${day}` }, drive(day));
+  const tablet = await Phone.signedIn(server, user.email);
+  for (let second = 0; second < 3; second += 1) await tablet.wait(1000);
+  expect(tablet.line.sent('getRoute').map(({ params }) => params.id)).toEqual([ids[3], ids[2], ids[1]]);
+
+  await phone.delete('routes', ids[3]);
+  await tablet.sync();
+  await tablet.setOnline(false);
+  expect(await tablet.run(({ tracks }) => tracks.load(ids[1]))).toEqual(drive(1));
+  expect(tablet.disk.everything()).not.toContain(ids[3]);
+});
+
+test('a damaged track is fetched again, and someone else’s is never stored', async () => {
+  const [{ phone }, other] = await Promise.all([newDriver(server), newDriver(server)]);
+  const id = await phone.add('routes', { title: 'Coast', visibility: 'public', protectionOn: false });
+  const [[name, polyline]] = phone.disk.files;
+  phone.disk.files.set(name, '???');
+  expect(await phone.run(({ tracks }) => tracks.load(id))).toEqual(drive());
+  expect(phone.disk.files.get(name)).toBe(polyline);
+
+  expect(await other.phone.run(({ tracks }) => tracks.load(id))).toHaveLength(1);
+  expect(other.phone.disk.files.size).toBe(0);
+});
+
+test('a drive of 60,000 points is saved, synced and reopened, with no stored value over 1 MB', async () => {
+  const { user, phone } = await newDriver(server);
+  const start = Date.UTC(2024, 4, 1);
+  const track = (length: number) => [
+    Array.from({ length }, (_, step): Point => [step / 5000, 11, 500, start + step * 1000]),
+  ];
+  await phone.setOnline(false);
+  const id = await phone.add('routes', { title: 'North' }, track(60_000));
+  expect(phone.disk.everything().length).toBeLessThan(1_000_000);
+  await expect(
+    phone.add('routes', { title: 'Endless' }, track(LIMITS.trackPoints + 1)),
+  ).rejects.toMatchObject({ problems: { polyline: 'trackTooLong' } });
+
+  await phone.setOnline(true);
+  const tablet = await Phone.signedIn(server, user.email);
+  expect(await tablet.run(({ tracks }) => tracks.load(id))).toEqual(track(60_000));
+});

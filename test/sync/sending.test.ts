@@ -1,0 +1,80 @@
+import { expect, test } from 'vitest';
+import { FAULTS, entriesOnServer, expense, failure, newOwner, serverForThisFile } from './support';
+
+const server = serverForThisFile();
+
+test.each(FAULTS)('a queue gets through whole and once after the fault %s', async (fault) => {
+  const { user, phone, car } = await newOwner(server);
+  await phone.setOnline(false);
+  const [kept, dropped] = [
+    await phone.add('expenses', expense(car)),
+    await phone.add('expenses', expense(car)),
+  ];
+  await phone.edit('expenses', kept, { note: 'First' });
+  await phone.edit('expenses', kept, { note: 'Second' });
+  await phone.delete('expenses', dropped);
+
+  phone.line.failOnce('sendBatch', fault);
+  await phone.setOnline(true);
+  phone.line.deliverSlowReplies();
+  await phone.wait(1000);
+  expect(Object.values((await entriesOnServer(user)).expenses)).toMatchObject([{ id: kept, note: 'Second' }]);
+  expect(phone.engine.queue.all()).toEqual([]);
+});
+
+test('retries come further and further apart, and at once on reconnecting', async () => {
+  const { phone, car } = await newOwner(server);
+  phone.line.requests = [];
+  phone.line.faultFor = () => '503';
+  await phone.add('expenses', expense(car));
+  for (let second = 0; second < 40; second += 1) await phone.wait(1000);
+  // At once, then after at most 1, 2, 4, 8 and 16 seconds.
+  expect(phone.line.requests).toHaveLength(6);
+  expect(phone.engine.exchange.store.getState().failing).toBe(true);
+
+  phone.line.faultFor = () => undefined;
+  await phone.setOnline(false);
+  await phone.setOnline(true);
+  expect(phone.engine.queue.unsent).toBe(0);
+  expect(phone.engine.exchange.store.getState()).toMatchObject({ failing: false, caughtUp: true });
+});
+
+test('a request that is refused as a whole is halved until one write is to blame', async () => {
+  const { phone, car } = await newOwner(server);
+  await phone.setOnline(false);
+  for (const note of ['One', 'Two', 'Huge', 'Four']) await phone.add('expenses', expense(car, { note }));
+  phone.line.faultFor = (_, input) => {
+    if (JSON.stringify(input).includes('Huge')) throw failure('too_large');
+    return undefined;
+  };
+  await phone.setOnline(true);
+  expect(phone.attention).toMatchObject([{ item: { body: { note: 'Huge' } }, hold: { code: 'too_large' } }]);
+  expect(phone.view.list('expenses')).toHaveLength(3);
+});
+
+test('it pulls on a timer in the foreground only, and on coming back', async () => {
+  const { phone } = await newOwner(server);
+  phone.line.requests = [];
+  await phone.wait(30_000);
+  expect(phone.line.sent('pull')).toHaveLength(1);
+
+  phone.sessions.setForeground(false);
+  await phone.wait(600_000);
+  expect(phone.line.sent('pull')).toHaveLength(1);
+
+  phone.sessions.setForeground(true);
+  await phone.wait(0);
+  expect(phone.line.sent('pull')).toHaveLength(2);
+});
+
+test('an acknowledged write stays on screen until a pull brings it, and is not sent again', async () => {
+  const { phone, car } = await newOwner(server);
+  phone.line.requests = [];
+  phone.line.faultFor = (name) => (name === 'pull' ? 'lostRequest' : undefined);
+  const id = await phone.add('expenses', expense(car));
+  await phone.launch();
+  await phone.sync();
+  expect(phone.view.list('expenses')).toMatchObject([{ id }]);
+  expect(phone.engine.queue.index.isPending(id)).toBe(false);
+  expect(phone.line.sent('sendBatch')).toHaveLength(1);
+});

@@ -1,0 +1,66 @@
+import { RECORDS_ACCESS } from '@odomark/core';
+import type { TestServer } from '../../support';
+import { share } from '../support';
+import type { Device, World } from './world';
+import { attend, changePhotos, create, edit, remove } from './writes';
+
+const DAY_MS = 86_400_000;
+
+type Event = (world: World, device: Device, server: TestServer) => unknown;
+
+async function changeRights(world: World) {
+  const { owner, member, car, membershipId: id } = world;
+  if (id === null) {
+    world.membershipId = await share(owner, car, member);
+  } else if (world.random.chance(0.2)) {
+    await owner.call('removeMember', { params: { id } });
+    world.membershipId = null;
+  } else {
+    await owner.call('editMember', {
+      params: { id },
+      body: { recordsAccess: world.pick([...RECORDS_ACCESS, 'edit'] as const) },
+    });
+  }
+}
+
+/** What can happen next, each with how often. */
+const WEIGHTED: Record<string, [weight: number, Event]> = {
+  create: [16, create],
+  edit: [30, edit],
+  remove: [5, remove],
+  changePhotos: [4, changePhotos],
+  attend: [8, attend],
+  changeRights: [5, changeRights],
+  changePlan: [
+    2,
+    ({ owner, random }, _, server) => server[random.chance(0.5) ? 'lapsePlan' : 'grantPlan'](owner.email),
+  ],
+  switchNetwork: [10, (_, { phone }) => phone.setOnline(!phone.line.online)],
+  timePasses: [
+    12,
+    (_, { phone }) => {
+      phone.line.deliverSlowReplies();
+      phone.disk.full = false;
+      return phone.wait(60_000);
+    },
+  ],
+  setClock: [3, (world, { phone }) => (phone.clockErrorMs = world.pick([-DAY_MS, 0, DAY_MS]))],
+  killSoon: [8, ({ random }, { phone }) => (phone.disk.writesUntilKill = Math.floor(random.between(0, 12)))],
+  relaunch: [2, (_, { phone }) => phone.launch()],
+  fillDisk: [1, (_, { phone }) => (phone.disk.full = true)],
+  endSignIn: [
+    1,
+    ({ random }, { user, phone }, server) =>
+      random.chance(0.5)
+        ? phone.signOut()
+        : server.guest.attempt(
+            'signOut',
+            {},
+            { authorization: `Bearer ${phone.engine.connection.store.getState().accessToken}` },
+          ),
+  ],
+};
+
+export const EVENTS = Object.entries(WEIGHTED).flatMap(([name, [weight, happen]]) =>
+  Array.from({ length: weight }, () => ({ name, happen })),
+);

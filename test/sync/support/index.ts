@@ -1,0 +1,4 @@
+export * from './line';
+export * from './phone';
+export * from './samples';
+export * from './server';
