@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ALL, matches, type RouteFilter } from '../../src/components/routes/RouteFilters';
 import { RouteList } from '../../src/components/routes/RouteList';
+import { Feed } from '../../src/components/social/Feed';
 import { Screen, Segmented } from '../../src/components/ui';
 import { useFormat } from '../../src/format';
 import { useT } from '../../src/i18n';
@@ -50,7 +51,9 @@ export function RoutesScreen({ navigation, route: { params } }: TabScreenProps<'
       subtitle={isCounted ? t('routes.count', { count: shown.length, distance }) : undefined}
       top={segments}
     >
-      {segment === 'feed' ? null : (
+      {segment === 'feed' ? (
+        <Feed />
+      ) : (
         <RouteList shown={shown} filter={{ vehicleId, visibility }} onFilter={filterBy} />
       )}
     </Screen>
