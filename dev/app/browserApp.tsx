@@ -1,6 +1,7 @@
 import { createHttpApi } from '@odomark/frontend/src/api/httpApi';
 import { svgMap } from '@odomark/frontend/src/components/map';
 import type { ComponentType } from 'react';
+import { createMemoryBackend } from '../memory';
 import { LocationSection } from '../panel/LocationSection';
 import { NetworkSection } from '../panel/NetworkSection';
 import { RemindersSection } from '../panel/RemindersSection';
@@ -25,7 +26,7 @@ function backendAt(serverUrl: string): DevBackend {
 
 /** With no address, the app runs on the in-memory server. */
 export function createBrowserApp(serverUrl: string): ComponentType {
-  const { api, tools, Section } = backendAt(serverUrl);
+  const { api, tools, Section } = serverUrl ? backendAt(serverUrl) : createMemoryBackend();
   Object.assign(window, { odomark: remote });
   return createDevApp(
     {
