@@ -3,13 +3,14 @@ import { useEffect, useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
 import { closeDialogs, showToast } from '../src/components/ui';
 import { applyLanguage } from '../src/i18n';
+import { useDriveRecovery } from '../src/recording';
 import { useReminders } from '../src/reminders';
 import { useProfile } from '../src/store/account';
 import { onSignOut } from '../src/store/online';
 import { setForeground } from '../src/store/session';
 import { useSyncStatus } from '../src/store/syncStatus';
 import { useFirstVehiclePrompt, useRegionalUnits } from './auth/useWelcome';
-import { openScreen } from './navigation/navigationRef';
+import { isAtStart, openScreen } from './navigation/navigationRef';
 import type { StackParams } from './navigation/params';
 import { useInviteLinks } from './navigation/useInviteLinks';
 
@@ -22,12 +23,17 @@ export function Lifecycle(): null {
   useRegionalUnits();
   useFirstVehiclePrompt();
   useReminders(openDocument);
+  useDriveRecovery(showUnsavedDrive);
   useEffect(() => onSignOut(closeDialogs), []);
   return null;
 }
 
 function openDocument(params: StackParams['DocumentForm']): void {
   openScreen('DocumentForm', params);
+}
+
+function showUnsavedDrive(): void {
+  if (isAtStart()) openScreen('Tabs', { screen: 'Record' });
 }
 
 function useChosenLanguage(): void {

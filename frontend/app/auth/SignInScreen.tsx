@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CodeStep } from '../../src/components/auth/CodeStep';
 import { EmailStep } from '../../src/components/auth/EmailStep';
 import { FormScroll } from '../../src/components/form';
@@ -7,13 +7,17 @@ import { Screen } from '../../src/components/ui';
 import { useSession } from '../../src/store/session';
 import { space } from '../../src/theme';
 
+const USUAL_HEIGHT = 620;
+
 export function SignInScreen(): ReactElement {
   const lastEmail = useSession(({ expired }) => expired?.email ?? '');
   const [{ email, sent }, setStep] = useState({ email: lastEmail, sent: false });
+  // Not centred, or the fields would move when a banner or the social buttons appear.
+  const paddingTop = Math.max(0, useWindowDimensions().height - USUAL_HEIGHT) / 3;
   return (
     <Screen scroll={false}>
       <FormScroll>
-        <View style={styles.column}>
+        <View style={[styles.column, { paddingTop }]}>
           {sent ? (
             <CodeStep email={email} onBack={() => setStep({ email, sent: false })} />
           ) : (
@@ -26,5 +30,5 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, justifyContent: 'center', gap: space.lg, paddingHorizontal: space.sm },
+  column: { gap: space.lg, paddingHorizontal: space.sm },
 });

@@ -2,12 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../src/components/ui';
-import { useWaitingRequestCount } from '../../src/hooks/useWaitingRequestCount';
 import { useT } from '../../src/i18n';
 import { space, textStyles, themedStyles, useTheme } from '../../src/theme';
 import { tabScreens } from './areaScreens';
 import type { TabParams } from './params';
 import { screenLayout } from './ScreenLayout';
+import { useTabBadges } from './useTabBadges';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -19,11 +19,7 @@ export function Tabs(): ReactElement {
   const t = useT();
   const { colors, tones } = useTheme();
   const insets = useSafeAreaInsets();
-  const requests = useWaitingRequestCount();
-  const badge = requests > 0 && {
-    tabBarBadge: requests,
-    tabBarAccessibilityLabel: `${t('common.tabs.Profile')}, ${t('profile.requests', { count: requests })}`,
-  };
+  const badges = useTabBadges();
 
   return (
     <Tab.Navigator
@@ -33,13 +29,14 @@ export function Tabs(): ReactElement {
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`common.tabs.${name}`),
-        tabBarAccessibilityLabel: t(`common.tabs.${name}`),
+        tabBarAccessibilityLabel: [t(`common.tabs.${name}`), badges[name]?.label].filter(Boolean).join(', '),
         tabBarActiveTintColor: tones.brand.text,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: textStyles.tag,
-        tabBarBadgeStyle: styles.badge,
+        tabBarLabelStyle: styles.label,
+        tabBarBadge: badges[name] && (badges[name].count ?? ''),
+        tabBarBadgeStyle: [styles.badge, badges[name]?.count === undefined && styles.dot],
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
         tabBarIcon: ({ focused }) => (
           <Icon
@@ -48,7 +45,6 @@ export function Tabs(): ReactElement {
             color={focused ? 'brand' : 'muted'}
           />
         ),
-        ...(name === 'Profile' && badge),
       })}
     >
       {tabScreens.map(([name, component]) => (
@@ -60,7 +56,10 @@ export function Tabs(): ReactElement {
 
 const useStyles = themedStyles(({ colors }) => ({
   bar: { paddingTop: space.xs, borderTopWidth: 1, elevation: 0 },
+  label: { ...textStyles.tag, fontFamily: 'System' },
+  dot: { top: 0, end: 0, minWidth: 10, height: 10 },
   badge: {
+    fontFamily: 'System',
     color: colors.onSolid,
     backgroundColor: colors.danger,
     fontSize: textStyles.tag.fontSize,

@@ -1,14 +1,14 @@
-import { StackActions, createNavigationContainerRef } from '@react-navigation/native';
+import { StackActions, createNavigationContainerRef, type StackActionType } from '@react-navigation/native';
 import type { StackParams } from './params';
 
 export const navigationRef = createNavigationContainerRef<StackParams>();
 
-let waiting: ReturnType<typeof StackActions.push> | null = null;
+let waiting: StackActionType | null = null;
 
 /** For links and notifications. The screen waits until the app has started and someone is signed in. */
 export function openScreen<Name extends keyof StackParams>(name: Name, params: StackParams[Name]): void {
   // A push, because navigating would hand the params to a form of the same name that is already open.
-  waiting = StackActions.push(name, params);
+  waiting = name === 'Tabs' ? StackActions.popTo(name, params) : StackActions.push(name, params);
   openWaitingScreen();
 }
 

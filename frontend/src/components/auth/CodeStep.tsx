@@ -1,4 +1,4 @@
-import { endpoints } from '@odomark/core';
+import { endpoints, parseInput } from '@odomark/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -6,7 +6,7 @@ import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useT } from '../../i18n';
 import { signIn } from '../../store/session';
 import { space, textStyles } from '../../theme';
-import { TextField, checkedInput, useSubmit } from '../form';
+import { TextField, useSubmit } from '../form';
 import { Banner, Button, IconTile } from '../ui';
 import { ResendButton } from './ResendButton';
 import { SignInHeading } from './SignInHeading';
@@ -27,7 +27,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const t = useT();
   const form = useForm({ defaultValues: { code: '' } });
   const { submit, busy, failure } = useSubmit(form, async (values) => {
-    const { code } = checkedInput(endpoints.signIn.body, { email, code: digitsOf(values.code) });
+    const { code } = parseInput(endpoints.signIn.body, { email, code: digitsOf(values.code) });
     await signIn(email, code);
   });
   useAndroidBack(onBack);

@@ -1,9 +1,9 @@
-import { endpoints } from '@odomark/core';
+import { endpoints, parseInput } from '@odomark/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useT } from '../../i18n';
 import { requestCode, useSession } from '../../store/session';
-import { TextField, checkedInput, useSubmit } from '../form';
+import { TextField, useSubmit } from '../form';
 import { Banner, Button } from '../ui';
 import { BrandMark } from './BrandMark';
 import { LegalLinks } from './LegalLinks';
@@ -20,7 +20,7 @@ export function EmailStep({ email, onSent }: EmailStepProps): ReactElement {
   const expired = useSession((session) => session.expired);
   const form = useForm({ defaultValues: { email } });
   const { submit, busy, failure } = useSubmit(form, async (values) => {
-    const checked = checkedInput(endpoints.requestCode.body, values);
+    const checked = parseInput(endpoints.requestCode.body, values);
     await requestCode(checked.email);
     onSent(checked.email);
   });

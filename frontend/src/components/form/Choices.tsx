@@ -3,9 +3,15 @@ import { View } from 'react-native';
 import { TOUCH_TARGET, radius, space, themedStyles } from '../../theme';
 import { Icon, Text, Touchable, type OptionValue, type PickerProps } from '../ui';
 
-/** Buttons that share a line, and wrap where their labels need the room. */
+/** Short labels get equal buttons, two or three to a line. */
+function leastContentWidth(optionCount: number): number {
+  if (optionCount === 2 || optionCount === 4) return 112;
+  return optionCount === 3 ? 64 : 76;
+}
+
 export function Choices<Value extends OptionValue>(props: PickerProps<Value>): ReactElement {
   const styles = useStyles();
+  const minWidth = leastContentWidth(props.options.length);
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.choices}>
       {props.options.map(({ value, label, icon }) => {
@@ -16,16 +22,14 @@ export function Choices<Value extends OptionValue>(props: PickerProps<Value>): R
             role="radio"
             aria-checked={selected}
             onPress={() => props.onChange(value)}
-            style={[
-              styles.choice,
-              [2, 4].includes(props.options.length) && styles.paired,
-              selected && styles.selected,
-            ]}
+            style={[styles.choice, selected && styles.selected]}
           >
-            {icon && <Icon name={icon} size={16} color={selected ? 'onSolid' : 'muted'} />}
-            <Text variant="label" color={selected ? 'onSolid' : 'ink'} center style={styles.label}>
-              {label}
-            </Text>
+            <View style={[styles.content, { minWidth }]}>
+              {icon && <Icon name={icon} size={16} color={selected ? 'onSolid' : 'muted'} />}
+              <Text variant="label" color={selected ? 'onSolid' : 'ink'} center style={styles.label}>
+                {label}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -37,11 +41,7 @@ const useStyles = themedStyles(({ colors }) => ({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   choice: {
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    minWidth: '28%',
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 6,
@@ -50,7 +50,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  paired: { minWidth: '45%' },
   selected: { backgroundColor: colors.brand, borderColor: colors.brand },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   label: { flexShrink: 1 },
 }));

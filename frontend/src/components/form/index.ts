@@ -1,4 +1,4 @@
-export { checkedEntry, checkedInput } from './checked';
+export { checkedEntry } from './checkedEntry';
 export { ChoiceField } from './ChoiceField';
 export { Choices } from './Choices';
 export { CurrencyField } from './CurrencyField';

@@ -1,4 +1,4 @@
-import { endpoints, type Membership } from '@odomark/core';
+import { endpoints, parseInput, type Membership } from '@odomark/core';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useT } from '../../i18n';
@@ -30,7 +30,7 @@ export function InviteSheet({ vehicleId, visible, onClose }: InviteSheetProps): 
   async function invite({ username, ...rights }: InviteValues): Promise<void> {
     const member = await inviteMember(
       vehicleId,
-      checkedInput(endpoints.inviteMember.body, byLink ? rights : { ...rights, username }),
+      parseInput(endpoints.inviteMember.body, byLink ? rights : { ...rights, username }),
     );
     onClose();
     if (byLink) shareInvite(member).catch(showFailure);

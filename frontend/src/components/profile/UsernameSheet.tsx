@@ -1,9 +1,9 @@
-import { profileFieldsSchema } from '@odomark/core';
+import { parseInput, profileFieldsSchema } from '@odomark/core';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useT } from '../../i18n';
 import { editProfile } from '../../store/account';
-import { TextField, checkedInput, confirmDiscard, useSubmit } from '../form';
+import { TextField, confirmDiscard, useSubmit } from '../form';
 import { Banner, Button, Sheet } from '../ui';
 
 interface UsernameSheetProps {
@@ -20,7 +20,7 @@ export function UsernameSheet({ username, attentionId, onHidden }: UsernameSheet
   const [visible, setVisible] = useState(true);
   const form = useForm({ defaultValues: { username } });
   const { submit, busy, failure } = useSubmit(form, async (values) => {
-    await editProfile(checkedInput(usernameOnly, values), { attentionId });
+    await editProfile(parseInput(usernameOnly, values), { attentionId });
     setVisible(false);
   });
 

@@ -1,4 +1,4 @@
-import { LIMITS, REPORT_REASONS, endpoints, type ReportReason } from '@odomark/core';
+import { LIMITS, REPORT_REASONS, endpoints, parseInput, type ReportReason } from '@odomark/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useT } from '../../i18n';
@@ -22,7 +22,7 @@ export function ReportSheet({ subject, subjectId, visible, onClose }: ReportShee
   const form = useForm<ReportValues>({ defaultValues: { reason: null, note: '' } });
 
   async function send(values: ReportValues): Promise<void> {
-    await sendReport(checkedInput(endpoints.report.body, { ...values, subject, subjectId }));
+    await sendReport(parseInput(endpoints.report.body, { ...values, subject, subjectId }));
     onClose();
     form.reset();
     showToast(t('social.reported'), 'success');

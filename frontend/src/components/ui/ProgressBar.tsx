@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { radius, themedStyles } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { radius, useTheme, type Tone } from '../../theme';
 
 interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   value: number;
+  tone?: Tone;
 }
 
-export function ProgressBar({ label, value }: ProgressBarProps): ReactElement {
-  const styles = useStyles();
+export function ProgressBar({ label, value, tone = 'brand' }: ProgressBarProps): ReactElement {
+  const { fill, solid } = useTheme().tones[tone];
   const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
   return (
     <View
@@ -19,14 +20,14 @@ export function ProgressBar({ label, value }: ProgressBarProps): ReactElement {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, { backgroundColor: fill }]}
     >
-      <View style={[styles.bar, { width: `${percent}%` }]} />
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: solid }]} />
     </View>
   );
 }
 
-const useStyles = themedStyles(({ tones }) => ({
-  track: { alignSelf: 'stretch', height: 8, borderRadius: radius.pill, backgroundColor: tones.brand.fill },
-  bar: { height: '100%', borderRadius: radius.pill, backgroundColor: tones.brand.solid },
-}));
+const styles = StyleSheet.create({
+  track: { alignSelf: 'stretch', height: 8, borderRadius: radius.pill },
+  bar: { height: '100%', borderRadius: radius.pill },
+});

@@ -14,7 +14,7 @@ export interface PickerProps<Value extends OptionValue> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): unknown;
 }
 
 export interface LabelledAction {

@@ -22,6 +22,11 @@ export const common: Translation<typeof english> = {
   pending: 'Ausstehend',
   openSettings: 'Einstellungen öffnen',
   tabs: { Record: 'Aufzeichnen', Routes: 'Fahrten', Garage: 'Garage', Profile: 'Profil' },
+  badge: {
+    drive: 'Fahrt läuft',
+    invitations_one: '{{count}} offene Einladung',
+    invitations_other: '{{count}} offene Einladungen',
+  },
   offline: {
     title: 'Du bist offline',
     message: 'Dafür brauchst du eine Verbindung. Prüfe sie und versuche es erneut.',

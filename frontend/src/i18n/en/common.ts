@@ -19,6 +19,11 @@ export const common = {
   pending: 'Pending',
   openSettings: 'Open Settings',
   tabs: { Record: 'Record', Routes: 'Routes', Garage: 'Garage', Profile: 'Profile' },
+  badge: {
+    drive: 'drive in progress',
+    invitations_one: '{{count}} invitation waiting',
+    invitations_other: '{{count}} invitations waiting',
+  },
   offline: { title: 'You are offline', message: 'This needs a connection. Check yours and try again.' },
   failure: { title: 'That did not load', message: 'Something went wrong. Try again.' },
   crash: {

@@ -22,6 +22,11 @@ export const common: Translation<typeof english> = {
   pending: 'En attente',
   openSettings: 'Ouvrir les réglages',
   tabs: { Record: 'Enregistrer', Routes: 'Trajets', Garage: 'Garage', Profile: 'Profil' },
+  badge: {
+    drive: 'trajet en cours',
+    invitations_one: '{{count}} invitation en attente',
+    invitations_other: '{{count}} invitations en attente',
+  },
   offline: {
     title: 'Vous êtes hors ligne',
     message: 'Une connexion est nécessaire. Vérifiez la vôtre et réessayez.',
