@@ -1,5 +1,6 @@
 export * from './access';
 export * from './api';
+export * from './brandMark';
 export * from './calendar';
 export * from './collections';
 export * from './export';

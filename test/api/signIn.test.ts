@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { createClient, startTestServer, type TestServer } from '../support';
+import { describe, expect, it } from 'vitest';
+import { createClient } from '../support';
+import { serverForFile } from './helpers/people';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+const server = serverForFile();
 
 async function mailedCode(email = `${randomUUID()}@example.com`, headers = {}) {
   await server.guest.call('requestCode', { body: { email } }, headers);

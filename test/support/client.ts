@@ -37,6 +37,8 @@ export interface Client {
     input?: Input,
     headers?: HeaderValues,
   ): Promise<Answer<Name>>;
+  /** Gives the response unread. */
+  send(name: EndpointName, input?: Input, headers?: HeaderValues): Promise<Response>;
   /** A plain request with this client's token, to a path under `/api`. */
   fetch(path: string, init?: Omit<RequestInit, 'headers'> & { headers?: HeaderValues }): Promise<Response>;
 }
@@ -64,13 +66,16 @@ export function createClient(serverUrl: string, accessToken?: string): Client {
         headers: { ...(accessToken && { authorization: `Bearer ${accessToken}` }), ...init?.headers },
       }),
 
-    async attempt(name, input = {}, headers = {}) {
-      const endpoint: Endpoint = endpoints[name];
-      const response = await client.fetch(pathOf(endpoint, input), {
-        method: endpoint.method,
+    send: (name, input = {}, headers = {}) =>
+      client.fetch(pathOf(endpoints[name], input), {
+        method: endpoints[name].method,
         headers: { ...(input.body !== undefined && { 'content-type': 'application/json' }), ...headers },
         body: JSON.stringify(input.body),
-      });
+      }),
+
+    async attempt(name, input, headers) {
+      const endpoint: Endpoint = endpoints[name];
+      const response = await client.send(name, input, headers);
       const text = await response.text();
       const body = text ? JSON.parse(text) : undefined;
       if (response.ok) deepStrictEqual(body, endpoint.reply?.parse(body));

@@ -1,10 +1,9 @@
-import { DEVICE_HEADER, LANGUAGES, Refusal, SEQUENCE_HEADER, type Language } from '@odomark/core';
+import { DEVICE_HEADER, LANGUAGES, Refusal, SEQUENCE_HEADER, parseInput, type Language } from '@odomark/core';
 import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 import { z } from 'zod';
 import type { Services } from '../serverServices';
 import type { Call, Identity, OpenCall } from './handler';
-import { parse } from './parseRequest';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -51,7 +50,7 @@ export function openCallOf(request: FastifyRequest): OpenCall {
 /** For a route behind `requireSession`. */
 export function callOf(request: FastifyRequest): Call {
   if (!request.bearer) throw new Refusal('unauthorized');
-  const headers = parse(queueHeaders, request.headers);
+  const headers = parseInput(queueHeaders, request.headers);
   return Object.assign(openCallOf(request), request.bearer, {
     deviceId: headers[DEVICE_HEADER] ?? null,
     sequence: headers[SEQUENCE_HEADER] ?? null,

@@ -17,15 +17,21 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
-/** A connection that was busy when the server began to close would otherwise be kept alive, and hold it open. */
-function hangUpWhenClosing(app: FastifyInstance): void {
+/** Node would wait a minute for a connection that was busy at the close, or that a browser opened in advance. */
+function hangUpWhenDrained(app: FastifyInstance): void {
   let isClosing = false;
+  let underWay = 0;
+  function settle(change: number): void {
+    underWay += change;
+    if (isClosing && underWay === 0) app.server.closeAllConnections();
+  }
+  app.server.on('request', (_request, response) => {
+    settle(1);
+    response.on('close', () => settle(-1));
+  });
   app.addHook('preClose', async () => {
     isClosing = true;
-  });
-  app.addHook('onSend', (_request, reply, _payload, done) => {
-    if (isClosing) reply.header('connection', 'close');
-    done();
+    settle(0);
   });
 }
 
@@ -33,7 +39,7 @@ function hangUpWhenClosing(app: FastifyInstance): void {
 export async function registerPlugins(app: FastifyInstance): Promise<void> {
   const { settings } = app.services;
   acceptEmptyJson(app);
-  hangUpWhenClosing(app);
+  hangUpWhenDrained(app);
 
   app.decorateRequest('bearer', null);
   app.addHook('onRequest', (request, reply, done) => {

@@ -1,9 +1,8 @@
-import { endpoints, type Endpoint, type EndpointName } from '@odomark/core';
+import { endpoints, parseRequest, type Endpoint, type EndpointName } from '@odomark/core';
 import type { FastifyInstance } from 'fastify';
 import { callOf, openCallOf, requireSession } from './call';
 import type { Handlers, OpenCall } from './handler';
 import { documented } from './openApi';
-import { parseRequest } from './parseRequest';
 
 type AnyHandler = (input: unknown, call: OpenCall) => Promise<unknown>;
 

@@ -1,3 +1,5 @@
+import { BRAND_MARK } from '@odomark/core';
+
 export const FONT = `-apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif`;
 
 export const LIGHT = {
@@ -28,7 +30,7 @@ export const DARK: typeof LIGHT = {
   dangerTint: '#35171E',
 };
 
-export const MARK = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64" aria-hidden="true">
-  <rect width="64" height="64" rx="14" fill="${LIGHT.action}"/>
-  <path d="M19.300 45.700a18 18 0 1 1 25.400 0M32 33l8-8" fill="none" stroke="${LIGHT.onAction}" stroke-width="6" stroke-linecap="round"/>
+export const MARK = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-20 -20 140 140" aria-hidden="true">
+  <rect x="-20" y="-20" width="140" height="140" rx="32" fill="${LIGHT.action}"/>
+  <path d="${BRAND_MARK}" fill="${LIGHT.onAction}" fill-rule="evenodd"/>
 </svg>`;

@@ -13,7 +13,7 @@ export const STYLES = `
 body { max-width: 460px; margin: 0 auto; padding: 32px 16px; background: var(--page); color: var(--ink);
   font: 15px/1.5 ${FONT}; overflow-wrap: anywhere; }
 header { display: flex; align-items: center; gap: 10px; margin-bottom: 20px; font-size: 20px; font-weight: 800; }
-header svg { width: 40px; height: 40px; border-radius: 10px; }
+header svg { width: 40px; height: 40px; }
 main { padding: 24px 20px; border: 1px solid var(--border); border-radius: 16px; background: var(--card); }
 main > :last-child { margin-bottom: 0; }
 h1 { margin: 0 0 10px; font-size: 26px; line-height: 1.2; font-weight: 900; }

@@ -3,12 +3,12 @@ import {
   isRecordKind,
   parseWritePath,
   writeEndpoint,
+  parseRequest,
   type RecordKind,
   type Write,
   type WriteResult,
 } from '@odomark/core';
 import type { Call, Handlers } from '../http/handler';
-import { parseRequest } from '../http/parseRequest';
 import { sentWrite, type SentWrite, type WriteRequest } from '../services/entries/sentWrite';
 import { writeRecords } from '../services/entries/writeRecords';
 import { accountHandlers } from './accountHandlers';

@@ -1,11 +1,10 @@
 import multipart from '@fastify/multipart';
-import { LIMITS, Refusal, idSchema } from '@odomark/core';
+import { LIMITS, Refusal, idSchema, parseInput } from '@odomark/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { callOf, requireSession } from '../http/call';
 import type { Handlers } from '../http/handler';
 import { documented } from '../http/openApi';
-import { parse } from '../http/parseRequest';
 import { addPhoto } from '../services/photos/addPhoto';
 import { deletePhoto, readPhoto } from '../services/photos/photos';
 import { PHOTO_SIZES } from '../services/photos/photoStore';
@@ -45,8 +44,8 @@ export async function photoFiles(app: FastifyInstance): Promise<void> {
       { config: documented(name, shape, { consumes: ['multipart/form-data'] }) },
       async (request) => {
         const call = callOf(request);
-        const targetId = params ? parse(params, request.params).id : call.userId;
-        const { key } = parse(keyed, request.query);
+        const targetId = params ? parseInput(params, request.params).id : call.userId;
+        const { key } = parseInput(keyed, request.query);
         await addPhoto(call, { targetKind, targetId }, key, () => receive(request));
         return { key };
       },
@@ -58,8 +57,8 @@ export async function photoFiles(app: FastifyInstance): Promise<void> {
   app.get('/api/photos/:id', { config }, async (request, reply) => {
     const file = await readPhoto(
       callOf(request),
-      parse(byId, request.params).id,
-      parse(sized, request.query).size,
+      parseInput(byId, request.params).id,
+      parseInput(sized, request.query).size,
     );
     return reply.type('image/jpeg').send(file);
   });

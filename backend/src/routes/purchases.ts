@@ -1,8 +1,7 @@
-import type { StorePlatform } from '@odomark/core';
+import { parseInput, type StorePlatform } from '@odomark/core';
 import type { FastifyInstance } from 'fastify';
 import { bearerTokenOf } from '../http/call';
 import type { Handlers } from '../http/handler';
-import { parse } from '../http/parseRequest';
 import { readProfile } from '../services/account/profile';
 import { appStoreNotificationSchema } from '../services/billing/appStore';
 import { playNotificationSchema, pushVerifier } from '../services/billing/playNotifications';
@@ -32,14 +31,14 @@ export function registerStoreNotifications(app: FastifyInstance): void {
   if (settings.appStore) {
     const config = { rateLimit: { max: APPLE_POSTS_PER_MINUTE } };
     app.post(APPLE_PATH, { config }, async ({ body }) =>
-      recheck('ios', parse(appStoreNotificationSchema, body)),
+      recheck('ios', parseInput(appStoreNotificationSchema, body)),
     );
   }
   if (settings.play?.pushEmail) {
     const verifyPush = pushVerifier(settings.play);
     app.post(GOOGLE_PATH, async (request) => {
       await verifyPush(bearerTokenOf(request), settings.publicUrl + GOOGLE_PATH);
-      return recheck('android', parse(playNotificationSchema, request.body));
+      return recheck('android', parseInput(playNotificationSchema, request.body));
     });
   }
 }

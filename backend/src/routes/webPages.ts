@@ -1,10 +1,9 @@
 import formbody from '@fastify/formbody';
-import { endpoints } from '@odomark/core';
+import { endpoints, parseInput } from '@odomark/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { UserEntity } from '../entities/user';
 import { openCallOf } from '../http/call';
-import { parse } from '../http/parseRequest';
 import { pageLanguage, showPage, showProblem } from '../http/showPage';
 import { askAddressPage, askCodePage, deletedPage, noAccountPage } from '../pages/deletionPages';
 import { invitePage } from '../pages/invitePage';
@@ -20,14 +19,14 @@ const providerResponse = z.object({ state: field, code: field, iss: field, error
 /** The form's first step sends an address, and its second that address with the mailed code. */
 async function submitDeletion(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
   const call = { ...openCallOf(request), language: pageLanguage(reply) };
-  const form = parse(deletionForm, request.body);
+  const form = parseInput(deletionForm, request.body);
   try {
     if (form.code === undefined) {
-      const { email } = parse(endpoints.requestCode.body, form);
+      const { email } = parseInput(endpoints.requestCode.body, form);
       await mailCode(call, 'deleteAccount', email);
       return showPage(reply, (texts) => askCodePage(texts, email));
     }
-    const proof = parse(endpoints.signIn.body, { ...form, code: form.code.replace(/[\s-]/g, '') });
+    const proof = parseInput(endpoints.signIn.body, { ...form, code: form.code.replace(/[\s-]/g, '') });
     await redeemCode(call, 'deleteAccount', proof);
     const user = await call.db.findOneBy(UserEntity, { email: proof.email });
     if (user) await deleteAccount(call.db, user.id);
@@ -53,6 +52,6 @@ export async function webPages(app: FastifyInstance): Promise<void> {
     method: ['GET', 'POST'],
     url: SOCIAL_CALLBACK_PATH,
     handler: async ({ body, query }, reply) =>
-      reply.redirect(await returnToApp(settings, parse(providerResponse, body ?? query)), 303),
+      reply.redirect(await returnToApp(settings, parseInput(providerResponse, body ?? query)), 303),
   });
 }
