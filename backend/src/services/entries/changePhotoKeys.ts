@@ -1,4 +1,4 @@
-import { requirePermission, requireStanding, type Standing } from '@odomark/core';
+import { requirePermission, requireStanding } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
 import { lockCounters, revise } from '../changes/counters';
 import type { Shareable } from '../access/standingOn';
@@ -10,12 +10,11 @@ export async function changePhotoKeys(
   db: EntityManager,
   userId: string,
   { kind, id }: Shareable,
-  change: (keys: string[], standing: Standing) => string[] | Promise<string[]>,
+  change: (keys: string[]) => Promise<string[]>,
 ): Promise<void> {
   await (kind === 'routes' ? lockCounters(db, 'user', [userId]) : lockCounters(db, 'vehicle', [id]));
   const held = await loadWorkingSet(db, userId, [kind], [id]);
-  const standing = requireStanding(kind, id, held);
-  requirePermission('restrict', standing);
-  await db.update(kind, { id }, { photoKeys: await change(held.rowOf(kind, id)?.photoKeys ?? [], standing) });
+  requirePermission('restrict', requireStanding(kind, id, held));
+  await db.update(kind, { id }, { photoKeys: await change(held.rowOf(kind, id)?.photoKeys ?? []) });
   await (kind === 'routes' ? resendRows(db, kind, [{ id, holderId: userId }]) : revise(db, 'vehicle', [id]));
 }

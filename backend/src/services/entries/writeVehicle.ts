@@ -3,7 +3,7 @@ import type { EntityManager } from 'typeorm';
 import { violates } from '../../database/errors';
 import { VehicleEntity } from '../../entities/vehicle';
 import { lockCounters, lockFoundUsers, revise } from '../changes/counters';
-import { deleteVehicles, driversOf } from './deleteVehicles';
+import { deleteVehicles, driversOf, ownedVehicleIds } from './deleteVehicles';
 import { readVehicle } from './readVehicles';
 import type { SentWrite, Written } from './sentWrite';
 import { loadWorkingSet } from './workingSet';
@@ -29,6 +29,16 @@ async function storeVehicle(
   }
 }
 
+async function lockVehicle(db: EntityManager, userId: string, id: string): Promise<void> {
+  await lockCounters(db, 'user', [userId]);
+  await lockCounters(db, 'vehicle', [id]);
+}
+
+async function lockGarage(db: EntityManager, userId: string): Promise<void> {
+  await lockFoundUsers(db, () => driversOf(db, userId));
+  await lockCounters(db, 'vehicle', await ownedVehicleIds(db, userId));
+}
+
 /** Gives null for a deletion. */
 export function writeVehicle(
   manager: EntityManager,
@@ -37,10 +47,7 @@ export function writeVehicle(
 ): Promise<Written<'vehicles'> | null> {
   const { id, method } = write;
   return manager.transaction(async (db) => {
-    if (method === 'DELETE') await lockFoundUsers(db, () => driversOf(db, userId));
-    else await lockCounters(db, 'user', [userId]);
-    await lockCounters(db, 'vehicle', [id]);
-
+    await (method === 'DELETE' ? lockGarage(db, userId) : lockVehicle(db, userId, id));
     const held = await loadWorkingSet(db, userId, ['vehicles'], [id]);
     const { changes, lostFields } = decideWrite(write, stamp, held, Date.now());
     for (const { row, stamps } of changes) {

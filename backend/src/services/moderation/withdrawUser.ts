@@ -3,11 +3,10 @@ import type { EntityManager } from 'typeorm';
 import { sql } from '../../database/sql';
 import { RouteEntity, ZoneEntity } from '../../entities/route';
 import { BlockEntity, FriendshipEntity, LikeEntity, MemberEntity } from '../../entities/sharing';
-import { VehicleEntity } from '../../entities/vehicle';
 import { lockUser } from '../account/users';
 import { usersShowing, vehiclesShowing } from '../changes/accountChanged';
 import { lockCounters, lockFoundUsers, revise } from '../changes/counters';
-import { deleteVehicles, driversOf } from '../entries/deleteVehicles';
+import { deleteVehicles, driversOf, ownedVehicleIds } from '../entries/deleteVehicles';
 import { resendRows } from '../entries/storeRows';
 
 /**
@@ -29,12 +28,7 @@ export async function withdrawUser(db: EntityManager, userId: string): Promise<v
   await db.delete(MemberEntity, { userId });
   await db.delete(FriendshipEntity, [{ requesterId: userId }, { addresseeId: userId }]);
   await db.delete(BlockEntity, [{ blockerId: userId }, { blockedId: userId }]);
-  const owned = await db.findBy(VehicleEntity, { ownerId: userId });
-  await deleteVehicles(
-    db,
-    userId,
-    owned.map(({ id }) => id),
-  );
+  await deleteVehicles(db, userId, await ownedVehicleIds(db, userId));
   for (const kind of RECORD_KINDS) {
     const disown = `UPDATE ${kind} SET created_by = NULL WHERE created_by = $1 RETURNING id, vehicle_id AS "holderId"`;
     await resendRows(db, kind, await sql(db, disown, [userId]));

@@ -1,0 +1,122 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { add, answer, at } from './helpers/entries';
+import { addMember, invitation, serverForFile } from './helpers/people';
+import { replicaOf } from './helpers/replica';
+
+const server = serverForFile();
+let owner, guest, vehicle;
+
+const invite = (fields) => owner.call('inviteMember', invitation(vehicle, fields));
+const tryInvite = (fields) => answer(owner.attempt('inviteMember', invitation(vehicle, fields)));
+const byCode = ({ inviteCode }) => ({ params: { code: inviteCode } });
+const members = async () => (await owner.call('listMembers', at(vehicle))).items;
+const expire = ({ id }) =>
+  server.query(`UPDATE members SET expires_at = now() - interval '1 minute' WHERE id = $1`, [id]);
+
+beforeEach(async () => {
+  [owner, guest] = await Promise.all([server.signIn(), server.signIn()]);
+  vehicle = await add(owner, 'Vehicle');
+});
+
+describe('an invite by username', () => {
+  it('reaches the invitee, and opens nothing until it is accepted', async () => {
+    await add(owner, 'Expense', { vehicleId: vehicle.id });
+    const phone = await replicaOf(guest);
+    const pending = await invite({ username: guest.username.toUpperCase(), recordsAccess: 'view' });
+    expect(await phone.pulledAccount()).toMatchObject({
+      vehicles: [],
+      members: [{ vehicleName: 'Estate', inviteCode: null }],
+    });
+    expect(phone.rows.size).toBe(0);
+    expect(await answer(guest.attempt('getVehicle', at(vehicle)))).toBe('404 not_found');
+
+    await guest.call('acceptMember', at(pending));
+    expect((await phone.pulledAccount()).vehicles).toMatchObject([
+      { membership: { canRoute: true, recordsAccess: 'view' } },
+    ]);
+    expect(phone.rows.size).toBe(1);
+  });
+
+  it('cannot be accepted once declined, withdrawn or expired, and can then be sent again', async () => {
+    const endings = [
+      (row) => guest.call('removeMember', at(row)),
+      (row) => owner.call('removeMember', at(row)),
+      expire,
+    ];
+    for (const end of endings) {
+      const pending = await invite({ username: guest.username });
+      await end(pending);
+      expect(await answer(guest.attempt('acceptMember', at(pending)))).toBe('404 invite_unusable');
+    }
+    await addMember(owner, vehicle, guest);
+    expect(await members()).toMatchObject([{ status: 'accepted', user: { id: guest.id } }]);
+  });
+
+  it('must give some right, to someone who has none yet', async () => {
+    expect(await tryInvite({ canRoute: false, recordsAccess: 'none' })).toBe('422 invalid');
+    expect(await tryInvite({ username: owner.username })).toBe('422 invalid');
+    const member = await addMember(owner, vehicle, guest, { recordsAccess: 'none' });
+    expect(await tryInvite({ username: guest.username })).toBe('422 already_member');
+    expect(await answer(owner.attempt('editMember', { ...at(member), body: { canRoute: false } }))).toBe(
+      '422 invalid',
+    );
+  });
+});
+
+describe('an invite by link', () => {
+  it('lasts seven days', async () => {
+    const link = await invite();
+    expect(link.inviteUrl).toMatch(new RegExp(`/invite/${link.inviteCode}$`));
+    expect(Date.parse(link.expiresAt) - Date.parse(link.createdAt)).toBe(7 * 86_400_000);
+    expect(await guest.call('getInvite', byCode(link))).toMatchObject({
+      vehicleName: 'Estate',
+      owner: { id: owner.id },
+    });
+    await expire(link);
+    expect(await answer(guest.attempt('getInvite', byCode(link)))).toBe('404 invite_unusable');
+    expect(await answer(guest.attempt('acceptInvite', byCode(link)))).toBe('404 invite_unusable');
+  });
+
+  it('admits one of several who open it at once, who may repeat the call but not return by it', async () => {
+    const link = await invite();
+    const users = [guest, ...(await Promise.all([server.signIn(), server.signIn()]))];
+    const accept = (user) => answer(user.attempt('acceptInvite', byCode(link)));
+    const answers = await Promise.all(users.map(accept));
+    expect([...answers].sort()).toEqual(['200', '404 invite_unusable', '404 invite_unusable']);
+
+    const winner = users[answers.indexOf('200')];
+    expect(await accept(winner)).toBe('200');
+    expect(await members()).toMatchObject([{ userId: winner.id, inviteCode: null, inviteUrl: null }]);
+    await owner.call('removeMember', at(link));
+    expect(await accept(winner)).toBe('404 invite_unusable');
+  });
+
+  it('replaces an unanswered invite to the same person', async () => {
+    await server.grantPlan(owner.email);
+    await invite({ username: guest.username });
+    await guest.call('acceptInvite', byCode(await invite({ recordsAccess: 'view' })));
+    expect(await members()).toMatchObject([{ status: 'accepted', recordsAccess: 'view' }]);
+  });
+});
+
+describe('the collaborator limit', () => {
+  it.each([
+    ['free', 0],
+    ['gtr', 9],
+  ])(
+    'on %s counts pending invites, and lets one of ten concurrent ones take the last place',
+    async (plan, taken) => {
+      if (plan === 'gtr') await server.grantPlan(owner.email);
+      for (let count = 0; count < taken; count++) await invite();
+      const answers = await Promise.all(Array.from({ length: 10 }, () => tryInvite()));
+      expect(answers.sort()).toEqual(['200', ...Array(9).fill('403 collaborator_limit')]);
+    },
+  );
+
+  it('frees the place of an expired or declined link, and of a member who leaves', async () => {
+    await expire(await invite());
+    await guest.call('declineInvite', byCode(await invite()));
+    await guest.call('removeMember', at(await addMember(owner, vehicle, guest)));
+    expect(await tryInvite()).toBe('200');
+  });
+});

@@ -1,0 +1,164 @@
+import {
+  PROTECTION_RADII_M,
+  cleanTrack,
+  decodeTrack,
+  distanceM,
+  encodeTrack,
+  routeEnds,
+  travel,
+} from '@odomark/core';
+import fc from 'fast-check';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { generateDrive, generateLoop } from '../../dev/drives';
+import { EAST, HOME, MORNING, NORTH, add, at, edit, straightDrive } from './helpers/entries';
+import { addMember, befriend, serverForFile } from './helpers/people';
+
+const server = serverForFile();
+let viewer;
+
+beforeAll(async () => {
+  viewer = await server.signIn();
+});
+
+const save = (user, segments, fields = {}) =>
+  add(user, 'Route', { polyline: encodeTrack(segments), ...fields });
+const share = (user, segments, fields = {}) => save(user, segments, { visibility: 'public', ...fields });
+const seen = (route) => viewer.call('getRoute', at(route));
+const pointsOf = ({ polyline = '', thumbnail }) =>
+  [...decodeTrack(polyline), ...decodeTrack(thumbnail)].flat();
+const nearestM = (route, place) => Math.min(...pointsOf(route).map((point) => distanceM(point, place)));
+const zonesOf = (user) => server.query('SELECT lat, lon FROM protection_zones WHERE user_id = $1', [user.id]);
+const pastHome = () => straightDrive({ from: travel(HOME, -EAST, 3000), bearing: EAST, lengthM: 6000 });
+
+const SHAPES = {
+  drive: (outing, radiusM) => generateDrive({ ...outing, lengthM: 8 * radiusM }),
+  loop: (outing, radiusM) => generateLoop({ ...outing, lengthM: 9 * radiusM }),
+  veryShort: (outing) => generateDrive({ ...outing, lengthM: 120 }),
+  passingHome(outing, radiusM) {
+    const loop = SHAPES.loop(outing, radiusM);
+    return [...loop, ...SHAPES.drive({ ...outing, startAt: loop.at(-1).t + 2000 }, radiusM)];
+  },
+};
+
+describe('a protected route', () => {
+  it('gives a viewer no point within the radius of either end, and no hidden time, by any call', async () => {
+    const owner = await server.signIn();
+    const vehicle = await add(owner, 'Vehicle');
+    await befriend(owner, viewer);
+    await addMember(owner, vehicle, viewer);
+    let pointsChecked = 0;
+
+    const outings = fc.record({
+      seed: fc.nat(),
+      startAt: fc.constant(MORNING),
+      from: fc.constantFrom(HOME, [-16.8, 179.999], [0, -179.9995], [69.65, 18.96], [-33.9, 0]),
+    });
+    const property = fc.asyncProperty(
+      fc.constantFrom(...Object.keys(SHAPES)),
+      outings,
+      fc.constantFrom(...PROTECTION_RADII_M),
+      async (shape, outing, protectionRadiusM) => {
+        const segments = cleanTrack([SHAPES[shape](outing, protectionRadiusM)]);
+        const route = await share(owner, segments, { protectionRadiusM, vehicleId: vehicle.id });
+        const detail = await seen(route);
+        const feed = await viewer.call('feed', { query: { scope: 'friends' } });
+        const page = await viewer.call('listUserRoutes', at(owner));
+        const pulled = await viewer.call('pull', { query: {} });
+        await owner.call('deleteRoute', at(route));
+
+        for (const served of [detail, feed.items[0], page.items[0]]) {
+          for (const end of routeEnds(segments))
+            expect(nearestM(served, end)).toBeGreaterThan(protectionRadiusM);
+          expect(pointsOf(served).filter((point) => point[3] !== 0)).toEqual([]);
+          expect(served.distanceM).toBeLessThanOrEqual(Math.max(0, route.distanceM - 2 * protectionRadiusM));
+          pointsChecked += pointsOf(served).length;
+        }
+        for (const time of [route.startedAt, route.endedAt, route.updatedAt]) {
+          expect(JSON.stringify([detail, feed, page])).not.toContain(time);
+        }
+        expect(JSON.stringify(pulled)).not.toContain(route.id);
+      },
+    );
+    await fc.assert(property, { seed: 6, numRuns: 50 });
+    expect(pointsChecked).toBeGreaterThan(1000);
+  });
+
+  it('is paged by the time that its visible part began', async () => {
+    const owner = await server.signIn();
+    await Promise.all([share(owner, straightDrive()), share(owner, straightDrive())]);
+    const { items, cursor } = await viewer.call('listUserRoutes', { ...at(owner), query: { limit: 1 } });
+    expect(cursor).toBe(`${items[0].startedAt}_${items[0].id}`);
+  });
+
+  it('still shows the far side of a 2 km loop, and nothing of a drive round the corner', async () => {
+    const owner = await server.signIn();
+    const corners = [
+      HOME,
+      travel(HOME, NORTH, 500),
+      travel(travel(HOME, NORTH, 500), EAST, 500),
+      travel(HOME, EAST, 500),
+    ];
+    const loop = corners.flatMap(
+      (from, side) =>
+        straightDrive({ from, bearing: side * EAST, lengthM: 480, startAt: MORNING + side * 50_000 })[0],
+    );
+    expect((await seen(await share(owner, [loop]))).distanceM).toBeGreaterThan(200);
+    const hidden = await seen(await share(owner, straightDrive({ lengthM: 280 })));
+    expect(hidden).toMatchObject({ polyline: '', thumbnail: '', distanceM: 0, movingDurationS: 0 });
+  });
+
+  it('follows each change of its protection at once', async () => {
+    const owner = await server.signIn();
+    const route = await share(owner, straightDrive({ lengthM: 6000 }), { protectionOn: false });
+    expect(nearestM(await seen(route), HOME)).toBeLessThan(1);
+    await edit(owner, 'Route', route, { protectionOn: true });
+    expect(nearestM(await seen(route), HOME)).toSatisfy((metres) => metres > 300 && metres < 620);
+    await edit(owner, 'Route', route, { protectionRadiusM: 1000 });
+    expect(nearestM(await seen(route), HOME)).toSatisfy((metres) => metres > 1000 && metres < 2020);
+  });
+
+  it('is previewed exactly as it is then served', async () => {
+    const owner = await server.signIn();
+    const route = await save(owner, straightDrive({ lengthM: 6000 }), {
+      vehicleId: (await add(owner, 'Vehicle')).id,
+    });
+    const { polyline } = await owner.call('previewRoute', { ...at(route), query: { radiusM: 1000 } });
+    await edit(owner, 'Route', route, { visibility: 'public', protectionRadiusM: 1000 });
+    expect((await seen(route)).polyline).toBe(polyline);
+    expect(await owner.call('previewRoute', at(route))).toEqual(await seen(route));
+  });
+});
+
+describe('zones', () => {
+  it('twenty routes from one driveway share one, whose centre is not the driveway', async () => {
+    const owner = await server.signIn();
+    const bearings = Array.from({ length: 20 }, (_, step) => (step * Math.PI) / 10);
+    const routes = await Promise.all(bearings.map((bearing) => share(owner, straightDrive({ bearing }))));
+    await Promise.all(routes.map((route) => owner.call('deleteRoute', at(route))));
+    await share(owner, straightDrive());
+
+    const offsets = (await zonesOf(owner))
+      .map(({ lat, lon }) => distanceM([lat, lon], HOME))
+      .filter((m) => m < 1000);
+    expect(offsets).toHaveLength(1);
+    expect(offsets[0]).toSatisfy((metres) => metres > 0 && metres <= 0.35 * 300);
+  });
+
+  it.each([[[300, 300, 300]], [[500, 300, 1000]]])(
+    'a pass by home is cut once three routes begin there, private ones with radii %j too',
+    async (radii) => {
+      const owner = await server.signIn();
+      const leaveHome = (protectionRadiusM) => save(owner, straightDrive(), { protectionRadiusM });
+      await Promise.all(radii.slice(0, 2).map(leaveHome));
+      const before = await share(owner, pastHome());
+      expect(nearestM(await seen(before), HOME)).toBeLessThan(20);
+
+      await leaveHome(radii[2]);
+      const after = await seen(await share(owner, pastHome()));
+      expect(nearestM(after, HOME)).toSatisfy((metres) => metres > 300 && metres < 620);
+      expect(decodeTrack(after.polyline)).toHaveLength(2);
+      await edit(owner, 'Route', before, { protectionRadiusM: 200 });
+      expect(nearestM(await seen(before), HOME)).toBeGreaterThan(300);
+    },
+  );
+});
