@@ -12,6 +12,7 @@ import {
 import { createControls, registerControls, registerShop, type Controls } from './controls';
 import { ensureDatabase } from './database';
 import { startIdentityProvider, type IdentityProvider } from './identityProvider';
+import { legalLinks, registerLegalPages } from './legalPages';
 import { startMailCatcher, type CaughtMail, type MailCatcher } from './mailCatcher';
 import { startStores, type Stores } from './stores/stores';
 
@@ -94,9 +95,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     closers.push(() => app.close());
     registerControls(app, controls, mail);
     registerShop(app, stores);
+    registerLegalPages(app);
     await app.listen({ port: options.port, host: options.lan ? '0.0.0.0' : host });
     // The port is known only now.
     settings.publicUrl = `http://${host}:${(app.server.address() as AddressInfo).port}`;
+    Object.assign(settings, { ...legalLinks(settings.publicUrl), ...settings });
     return { ...controls, url: settings.publicUrl, services, mail, provider, stores, close };
   } catch (error) {
     await close();
