@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { BRAND_MARK } from '@odomark/frontend/src/theme/brandMark';
+import { BRAND_MARK } from '@odomark/core';
 import sharp from 'sharp';
 
 interface Picture {

@@ -1,4 +1,3 @@
-export * from './brandMark';
 export * from './metrics';
 export type { Theme, Tone } from './palettes';
 export * from './symbols';

@@ -1,7 +1,8 @@
+import { BRAND_MARK } from '@odomark/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { BRAND_MARK, radius, shadow, themedStyles, useTheme } from '../../theme';
+import { radius, shadow, themedStyles, useTheme } from '../../theme';
 
 export function BrandMark(): ReactElement {
   const styles = useStyles();

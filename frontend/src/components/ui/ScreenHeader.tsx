@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     minHeight: 56,
+    paddingVertical: 6,
     paddingLeft: space.xs,
     paddingRight: space.sm,
   },

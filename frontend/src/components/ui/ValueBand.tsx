@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { space, themedStyles } from '../../theme';
 import { Text } from './Text';
 
@@ -8,12 +8,15 @@ interface ValueBandProps {
   ruled?: boolean;
 }
 
+const LEAST_CELL_WIDTH = 78;
+
 export function ValueBand({ values, ruled = true }: ValueBandProps): ReactElement {
   const styles = useStyles();
+  const flexBasis = LEAST_CELL_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={[styles.band, ruled && styles.ruled]}>
       {values.map(({ label, value }) => (
-        <View key={label} accessible style={styles.cell}>
+        <View key={label} accessible style={[styles.cell, { flexBasis }]}>
           <Text variant="caption" color="muted">
             {label}
           </Text>
@@ -27,5 +30,5 @@ export function ValueBand({ values, ruled = true }: ValueBandProps): ReactElemen
 const useStyles = themedStyles(({ colors }) => ({
   band: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   ruled: { paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.border },
-  cell: { flexGrow: 1, minWidth: '28%', maxWidth: '100%', gap: 2 },
+  cell: { flexGrow: 1, flexShrink: 1, gap: 2 },
 }));
