@@ -38,6 +38,7 @@ try {
   const report = inspectReport(readFileSync(path, 'utf8'), answers, localDay(Date.now()));
   console.log(JSON.stringify(report, null, 2));
 } catch (error) {
-  console.error(fileFaultMessage(error, 'en') ?? (error as Error).message);
+  const message = fileFaultMessage(error, 'en') ?? (error as Error).message;
+  console.error(message.replace(/\p{Cc}/gu, ' '));
   process.exitCode = 1;
 }

@@ -63,9 +63,9 @@ function tableReport(layout: ImportLayout, answers: ImportAnswers, today: string
     );
   }
 
-  const { counts, fuelCost, otherCost, consumption } = summariseImport(plan.entries);
+  const { fills, fuelCost, otherCost, consumption } = summariseImport(plan.entries);
   return {
-    fills: counts.fills,
+    fills,
     fuelCost: costOf(fuelCost),
     otherCost: costOf(otherCost),
     per100Km: Object.fromEntries(

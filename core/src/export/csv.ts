@@ -26,7 +26,7 @@ export function exportCsv(
 ): string {
   const { headings, rows } = listSheet(contents, rowsInScope(data, scope)[contents], {
     headings: HEADINGS.en,
-    choiceLabel: (_group, value) => value,
+    choiceLabel: (choice) => choice.slice(choice.indexOf('.') + 1),
     vehicleNames: distinctNames(data.vehicles),
     distanceUnits: distanceUnit === 'km' ? ['km'] : ['km', distanceUnit],
     volumeUnits: volumeUnit === 'L' ? ['L'] : ['L', volumeUnit],

@@ -1,16 +1,27 @@
-import type { DistanceUnit, VolumeUnit } from '../model';
+import type {
+  DistanceUnit,
+  DocumentType,
+  ExpenseCategory,
+  MaintenanceType,
+  Visibility,
+  VolumeUnit,
+} from '../model';
 import { isFill } from '../stats';
 import { fromKm, fromStoredQuantity } from '../units';
 import { dayCell, durationCell, momentCell, moneyCell, numberCell, type Cell, type Sheet } from './cells';
 import type { Headings } from './headings';
 import type { ExportContents, ExportRows } from './selection';
 
-export type ChoiceGroup = 'expenseCategory' | 'maintenanceType' | 'documentType' | 'visibility';
+type Choice =
+  | `expenseCategory.${ExpenseCategory}`
+  | `maintenanceType.${MaintenanceType}`
+  | `documentType.${DocumentType}`
+  | `visibility.${Visibility}`;
 
 /** The words and units of a sheet. A second unit adds a column beside the first. */
 export interface SheetStyle {
   headings: Headings;
-  choiceLabel(group: ChoiceGroup, value: string): string;
+  choiceLabel(choice: Choice): string;
   vehicleNames: Map<string | null, string>;
   distanceUnits: readonly [DistanceUnit, ...DistanceUnit[]];
   volumeUnits: readonly [VolumeUnit, ...VolumeUnit[]];
@@ -52,7 +63,7 @@ function expenseColumns(style: SheetStyle): Column<Expense>[] {
   const [volumeUnit, ...otherUnits] = style.volumeUnits;
   return [
     [headings.date, (row) => dayCell(row.date)],
-    [headings.category, (row) => choiceLabel('expenseCategory', row.category)],
+    [headings.category, (row) => choiceLabel(`expenseCategory.${row.category}`)],
     [headings.amount, (row) => moneyCell(row.amount, row.currency)],
     [headings.currency, (row) => row.currency],
     ...distanceColumns<Expense>(headings.odometer, style, (row) => row.odometerKm),
@@ -73,7 +84,7 @@ function maintenanceColumns(style: SheetStyle): Column<ExportRows['maintenance']
   const { headings, choiceLabel } = style;
   return [
     [headings.date, (row) => dayCell(row.date)],
-    [headings.type, (row) => choiceLabel('maintenanceType', row.type)],
+    [headings.type, (row) => choiceLabel(`maintenanceType.${row.type}`)],
     [headings.description, (row) => row.description],
     [headings.cost, (row) => moneyCell(row.cost, row.currency)],
     [headings.currency, (row) => (row.cost === null ? null : row.currency)],
@@ -87,7 +98,7 @@ function maintenanceColumns(style: SheetStyle): Column<ExportRows['maintenance']
 
 function documentColumns({ headings, choiceLabel }: SheetStyle): Column<ExportRows['documents']>[] {
   return [
-    [headings.type, (row) => choiceLabel('documentType', row.type)],
+    [headings.type, (row) => choiceLabel(`documentType.${row.type}`)],
     [headings.provider, (row) => row.provider],
     [headings.number, (row) => row.number],
     [headings.startDate, (row) => dayCell(row.startDate)],
@@ -112,7 +123,7 @@ function routeColumns(style: SheetStyle): Column<ExportRows['routes']>[] {
     ]),
     [`${headings.climb} (m)`, (row) => numberCell(Math.round(row.elevationGainM), 'whole')],
     [`${headings.descent} (m)`, (row) => numberCell(Math.round(row.elevationLossM), 'whole')],
-    [headings.visibility, (row) => choiceLabel('visibility', row.visibility)],
+    [headings.visibility, (row) => choiceLabel(`visibility.${row.visibility}`)],
   ];
 }
 

@@ -33,10 +33,8 @@ export interface Draft extends NamedCells {
 const CENTS = /\b(p|ppl|pence|cents?|cts?|centimes)\b/;
 const TOTALS = /^(grand |sub ?|sous )?(tota|sum|somme|gesamt|average|moyenne|durchschnitt)/;
 
-function isUnitsRow({ cells }: Row): boolean {
-  const text = cells.join(' ');
-  const namesUnit = distanceUnitIn(text) ?? quantityUnitIn(text) ?? currencyIn(text);
-  return namesUnit !== undefined && !cells.some((cell) => /^\W*\d/.test(cell) || splitDate(cell));
+function hasNoFigure({ cells }: Row): boolean {
+  return !cells.some((cell) => /^\W*\d/.test(cell) || splitDate(cell));
 }
 
 function unmarkedIsFull({ rows, columns }: Table): boolean | undefined {
@@ -54,7 +52,8 @@ function factsOf(table: Table, unitsRow: Row | undefined, isSpreadsheet: boolean
   };
   const words = (field: Field): string => headingWords(heading(field));
   return {
-    distanceUnit: distanceUnitIn(words('odometer')) ?? table.distanceUnit,
+    distanceUnit:
+      table.distanceUnit === null ? undefined : (distanceUnitIn(words('odometer')) ?? table.distanceUnit),
     quantityUnit: quantityUnitIn(words('quantity')) ?? quantityUnitIn(words('unitPrice')),
     currency: currencyIn(heading('amount')) ?? currencyIn(heading('unitPrice')),
     priceIsInCents: CENTS.test(words('unitPrice')),
@@ -94,15 +93,16 @@ function shapeFault({ cells }: Row, named: NamedCells, widest: number): RowFault
 
 function drafter(table: Table, isSpreadsheet: boolean): (row: Row) => Draft | undefined {
   const [firstRow] = table.rows;
-  const unitsRow = firstRow && isUnitsRow(firstRow) ? firstRow : undefined;
+  const unitsRow = firstRow && hasNoFigure(firstRow) ? firstRow : undefined;
   const facts = factsOf(table, unitsRow, isSpreadsheet);
   const columns = Object.entries(table.columns) as [Field, number][];
   // Apps add columns without naming them. In a hand-made file, a cell too many means that the rest have shifted.
   const widest = isSpreadsheet ? table.header.length : Infinity;
 
   return (row) => {
-    if (row === unitsRow || row.cells.every((cell, column) => cell === table.header[column]))
-      return undefined;
+    const repeatsHeader = row.cells.every((cell, column) => cell === table.header[column]);
+    const isAside = columns.every(([, column]) => !row.cells[column]) && hasNoFigure(row);
+    if (row === unitsRow || repeatsHeader || isAside) return undefined;
     const named: NamedCells = {};
     for (const [field, column] of columns) named[field] = row.cells[column] ?? '';
     Object.assign(named, table.translate?.(named, row.cells));

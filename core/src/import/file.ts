@@ -41,7 +41,7 @@ export function* readImportFile(text: string): Steps<ImportFile> {
 }
 
 /** The field without which a spreadsheet's rows cannot become anything. A service needs words but no cost. */
-export function missingField(columns: ImportColumns): ImportField | undefined {
+export function missingField(columns: ImportColumns): 'date' | 'amount' | undefined {
   const has = (field: ImportField): boolean => columns[field] !== undefined;
   if (!has('date')) return 'date';
   const isEnough = has('amount') || (has('quantity') ? has('unitPrice') : has('title') || has('category'));

@@ -5,7 +5,7 @@ import type { ImportEntry } from './entries';
 
 /** The figures by which a user can tell that a file was read right. */
 export interface ImportSummary {
-  counts: { fills: number; costs: number; maintenance: number; documents: number };
+  fills: number;
   fuelCost: Money[];
   /** Includes the services whose cost becomes an expense. */
   otherCost: Money[];
@@ -26,12 +26,7 @@ export function summariseImport(entries: readonly ImportEntry[]): ImportSummary 
   ].sort();
   const [from, to] = [days[0], days.at(-1)];
   return {
-    counts: {
-      fills: fills.length,
-      costs: costs.length,
-      maintenance: services.length,
-      documents: entries.length - expenses.length - services.length,
-    },
+    fills: fills.length,
     fuelCost: totalsByCurrency(fills),
     otherCost: totalsByCurrency([...costs, ...serviceCosts]),
     consumption: consumptionSeries(fills).flatMap(({ unit, intervals }) => {

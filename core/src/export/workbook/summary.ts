@@ -31,7 +31,7 @@ function spendingLines(history: ExportLists, range: DayRange, style: SummaryStyl
   return [
     ...totalLines(headings.spent, expenses),
     ...EXPENSE_CATEGORIES.flatMap((category) =>
-      totalLines(choiceLabel('expenseCategory', category), byCategory.get(category)),
+      totalLines(choiceLabel(`expenseCategory.${category}`), byCategory.get(category)),
     ),
     ...totalsByCurrency(distance > 0 ? expenses : []).map(({ amount, currency }): Line => [
       headings.costPerDistance,

@@ -2,12 +2,12 @@
 const QUIRKS: { sign: RegExp; mend(text: string): string }[] = [
   {
     // Drivvo numbers two headings outside their quotes, and does not double the quotes within a value.
-    sign: /" 2[,;].*" 3[,;]/,
+    sign: /[^",;]" 2[,;]".*[^",;]" 3[,;]"/,
     mend: (text) => text.replace(/" ([23])(?=[,;]")/g, ' $1"').replace(/(?<=[^,;\n])""?(?=[^,;\n])/g, '""'),
   },
   {
     // Spritmonitor escapes with a backslash.
-    sign: /;(Teil-Km|Kostenart|Total price;Currency);/i,
+    sign: /^[^"]*;(Teil-Km|Kostenart|Total price;Currency);/i,
     mend: (text) => text.replace(/\\["\\]/g, (escape) => (escape === '\\"' ? '""' : '\\')),
   },
 ];

@@ -39,7 +39,7 @@ function lineBreaksIn(cells: string[]): number {
 
 /** The rows that hold anything, with their cells trimmed. */
 export function* readRows(original: string): Steps<Row[]> {
-  const unixText = original.replace(/\r\n?/g, '\n').replace(/^\uFEFF/gm, '');
+  const unixText = original.replace(/\r\n?/g, '\n').replace(/^\uFEFF|\0/gm, '');
   const mended = mendQuirks(unixText, unixText.slice(0, TOP_LENGTH));
   const separator = separatorOf(mended.slice(0, TOP_LENGTH));
   const text = `${closeUpQuotes(mended, separator)}\n`;

@@ -28,6 +28,8 @@ export const de: ImportMessages = {
     template: 'Das ist eine Vorlage, keine Ausgabe.',
     totals: 'Das ist die Summe anderer Zeilen.',
     notARecord: 'Das ist weder Tankfüllung noch Ausgabe oder Wartung.',
+    unknownColumns:
+      'Die Spalten der Tabelle wurden verschoben oder umbenannt. Importiere die Datei so, wie die App sie exportiert hat.',
     extraCells:
       'Die Zeile hat mehr Zellen als die Tabelle Spalten. Setze Werte mit dem Trennzeichen in Anführungszeichen.',
   },

@@ -27,6 +27,7 @@ export const en = {
     template: 'It is a template, not a cost.',
     totals: 'It sums up other rows.',
     notARecord: 'It is neither a fill-up, a cost nor a service.',
+    unknownColumns: 'Its table’s columns were moved or renamed. Import the file as the app exported it.',
     extraCells:
       'It has more cells than the table has columns. Put quotes around values that hold the separator.',
   },

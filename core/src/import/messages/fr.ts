@@ -28,6 +28,8 @@ export const fr: ImportMessages = {
     template: 'C’est un modèle, pas une dépense.',
     totals: 'C’est le total d’autres lignes.',
     notARecord: 'Ce n’est ni un plein, ni une dépense, ni un entretien.',
+    unknownColumns:
+      'Les colonnes de son tableau ont été déplacées ou renommées. Importez le fichier tel que l’app l’a exporté.',
     extraCells:
       'Il y a plus de cellules que de colonnes. Mettez entre guillemets les valeurs qui contiennent le séparateur.',
   },

@@ -93,17 +93,30 @@ function costTable({ header, rows }: Body, holds: Table['holds'], oldWidth: numb
   return { header, rows, columns, holds };
 }
 
-function tablesOf({ name, rows }: Section): Table[] {
+/** Positions mean nothing once a spreadsheet has moved or dropped a column. */
+function isInPlace({ rows, columns }: Table): boolean {
+  const fits = ({ cells }: Row): boolean =>
+    splitDate(cells[1] ?? '') !== undefined &&
+    (columns.full === undefined || /^(\D+|[01])$/.test(cells[columns.full] ?? ''));
+  return rows.length === 0 || rows.some(fits);
+}
+
+function knownTables({ name, rows }: Section): Table[] | undefined {
   if (/^(refuel|reabastec|abastec)/.test(name)) return fillTables(bodyOf(rows));
   if (/^(expense|gasto|despesa)/.test(name)) return [costTable(bodyOf(rows), 'costs', 7)];
-  if (name.startsWith('servic')) return [costTable(bodyOf(rows), 'work', 6)];
-  if (/^veh?ic/.test(name)) return [];
-  return [leftOutTable(rows, /^(income|ingreso|receita)/.test(name) ? 'income' : 'notARecord')];
+  return name.startsWith('servic') ? [costTable(bodyOf(rows), 'work', 6)] : undefined;
 }
 
 export function drivvo(rows: Row[]): Layout | undefined {
-  const tables = sectionsOf(rows, /^(## ?|#)[^\s#]+$/).flatMap(tablesOf);
-  const isDated = (table: Table): boolean =>
-    table.columns.date !== undefined && table.rows.some(({ cells }) => splitDate(cells[1] ?? ''));
-  return tables.some(isDated) ? { source: 'drivvo', tables, decimalMark: '.' } : undefined;
+  const sections = sectionsOf(rows, /^(## ?|#)[^\s#\d/!?]+$/).map((section) => ({
+    ...section,
+    known: knownTables(section),
+  }));
+  if (!sections.some(({ name, known }) => name === 'refuelling' || known?.every(isInPlace))) return undefined;
+  const tables = sections.flatMap(({ name, rows: own, known }) => {
+    if (known) return known.every(isInPlace) ? known : leftOutTable(own, 'unknownColumns');
+    if (/^veh?ic/.test(name)) return [];
+    return leftOutTable(own, /^(income|ingreso|receita)/.test(name) ? 'income' : 'notARecord');
+  });
+  return { source: 'drivvo', tables, decimalMark: '.' };
 }

@@ -26,10 +26,13 @@ const COST_TOPICS: Record<number, Topic> = {
   31: expense('insurance'),
 };
 
+/** Sections that describe other rows, and hold no entries themselves. */
+const LOOKUPS = ['vehicle', 'costcategories', 'favstations', 'pictures', 'category'];
+
 type Setting = (name: string) => string;
 
 function logTable(rows: Row[], setting: Setting): Table | undefined {
-  const table = findTable(rows, ['Odo', 'Full'], {
+  const table = findTable(rows, ['Data|Date', 'Odo', 'Full'], {
     date: 'Data|Date',
     odometer: 'Odo',
     quantity: 'Fuel|kg|kWh|m3|GGE',
@@ -47,6 +50,8 @@ function logTable(rows: Row[], setting: Setting): Table | undefined {
   const secondTankUnit = FUEL_UNITS[parseInt(setting('fuelunittank2'))];
   return {
     ...table,
+    // The heading's unit is the first tank's alone, so each row is given its own.
+    header: table.header.map((text, column) => (column === columns.quantity ? '' : text)),
     columns,
     holds: 'fills',
     distanceUnit: DISTANCE_UNITS[parseInt(setting('distunit'))],
@@ -66,7 +71,7 @@ function categoryNames(rows: Row[]): Map<number, string> {
 }
 
 function costsTable(rows: Row[], categories: Map<number, string>): Table | undefined {
-  const table = findTable(rows, ['CostTitle', 'CostTypeID'], {
+  const table = findTable(rows, ['CostTitle', 'CostTypeID', 'Cost'], {
     title: 'CostTitle',
     date: 'Date|Data',
     odometer: 'Odo',
@@ -94,15 +99,23 @@ export function fuelio(rows: Row[]): Layout | undefined {
   const vehicle = findTable(rowsOf('vehicle'), ['DistUnit']);
   const setting: Setting = (name) => vehicle?.cell(vehicle.rows[0]?.cells ?? [], name) ?? '';
 
-  const tables = [
-    logTable(rowsOf('log'), setting),
-    costsTable(rowsOf('costs'), categoryNames(rowsOf('costcategories'))),
-  ].filter((table) => table !== undefined);
-  if (tables.length === 0) return undefined;
-  const trips = sections.filter(({ name }) => name.startsWith('trip'));
+  const known = {
+    log: logTable(rowsOf('log'), setting),
+    costs: costsTable(rowsOf('costs'), categoryNames(rowsOf('costcategories'))),
+  };
+  if (!vehicle && !known.log && !known.costs) return undefined;
+  const tables = sections
+    .filter(({ name }) => !LOOKUPS.includes(name))
+    .map(({ name, rows: own }) => {
+      if (name !== 'log' && name !== 'costs') return leftOutTable(own, 'notARecord');
+      // Files that were joined by hand hold further vehicles, each with units of its own.
+      return own === rowsOf(name)
+        ? (known[name] ?? leftOutTable(own, 'unknownColumns'))
+        : leftOutTable(own, 'otherVehicle');
+    });
   return {
     source: 'fuelio',
-    tables: [...tables, ...trips.map((section) => leftOutTable(section.rows, 'notARecord'))],
+    tables,
     decimalMark: '.',
     dateOrder: DATE_ORDERS[setting('importcsvdateformat').charAt(0)],
   };

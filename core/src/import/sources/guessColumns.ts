@@ -22,13 +22,9 @@ const areDates = mostly(splitDate);
 const areNumbers = mostly((value) => /^\W{0,3}\d/.test(value) && splitNumber(value));
 const areFlags = mostly((value) => readFlag(value) !== undefined);
 
-/** An odometer runs one way down the table. Distances between fills go up and down. */
-function runOneWay(values: string[]): boolean {
-  const readings = values.map((value) => Number(value.replace(/[.,]\d\d?\D*$|\D/g, '')));
-  const steps = readings.slice(1).map((reading, index) => Math.sign(reading - (readings[index] ?? 0)));
-  const net = steps.reduce((sum, step) => sum + step, 0);
-  return Math.abs(net) >= 0.6 * steps.filter(Boolean).length || Math.max(...readings) > 5000;
-}
+/** No tank goes this far, so a column that does holds readings and not the distances between fills. */
+const FURTHEST_TRIP = 2000;
+const areReadings = mostly((value) => Number(value.replace(/[.,]\d\d?\D*$|\D/g, '')) > FURTHEST_TRIP);
 
 /** A column takes the first rule that fits it, and a field takes the column with the earliest rule. */
 const RULES: [field: ImportField | null, heading: RegExp, fits?: Fits][] = [
@@ -44,7 +40,7 @@ const RULES: [field: ImportField | null, heading: RegExp, fits?: Fits][] = [
   ['partial', /partial|partiel|teil/, areFlags],
   ['full', /full|filled|plein|voll/, areFlags],
   ['odometer', /\bodo|compteur|tacho|(km|kilometer|zahler) ?stand/],
-  ['odometer', /mileage|kilomet|\b(kms?|miles|reading)\b/, runOneWay],
+  ['odometer', /mileage|kilomet|distan|strecke|laufleistung|\b(kms?|miles|reading)\b/, areReadings],
   ['currency', /currency|devise|monnaie|wahrung/],
   ['unit', /^(quantity |fuel )?(unit|unite|einheit)$/],
   ['quantity', /quantit|qty|volum|menge|lit(re|er)|gallon|kwh|\b(l|ltrs?|gals?|kg)$/],

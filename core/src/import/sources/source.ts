@@ -48,8 +48,8 @@ export interface Table {
   columns: ImportColumns;
   /** What its rows are, where their own words do not say. */
   holds: 'fills' | 'work' | 'costs' | 'anything';
-  /** For a unit that is stated somewhere other than the odometer's heading. */
-  distanceUnit?: DistanceUnit;
+  /** For a unit that is stated somewhere other than the odometer's heading. Null where that heading misleads. */
+  distanceUnit?: DistanceUnit | null;
   /** Puts a source's codes into the words that any spreadsheet would use. */
   translate?(named: NamedCells, cells: string[]): NamedCells;
 }

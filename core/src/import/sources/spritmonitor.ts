@@ -71,5 +71,6 @@ function costs(rows: Row[]): Table | undefined {
 
 export function spritmonitor(rows: Row[]): Layout | undefined {
   const table = fuelings(rows) ?? costs(rows);
-  return table && { source: 'spritmonitor', tables: [table], decimalMark: ',' };
+  // The German heading says km whatever the vehicle counts in.
+  return table && { source: 'spritmonitor', tables: [{ ...table, distanceUnit: null }], decimalMark: ',' };
 }
