@@ -1,3 +1,5 @@
 import type { ScreenSet } from '../navigation/screenSet';
+import { ExportScreen } from './ExportScreen';
+import { ImportScreen } from './ImportScreen';
 
-export const transferScreens = {} satisfies ScreenSet;
+export const transferScreens = { Export: ExportScreen, Import: ImportScreen } satisfies ScreenSet;

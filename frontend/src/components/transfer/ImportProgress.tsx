@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useT } from '../../i18n';
+import { EmptyState, ProgressBar, Screen } from '../ui';
+
+interface ImportProgressProps {
+  task: 'reading' | 'saving';
+  share: number;
+}
+
+export function ImportProgress({ task, share }: ImportProgressProps): ReactElement {
+  const t = useT();
+  const title = t(`transfer.import.${task}`);
+  return (
+    <Screen back title={t('transfer.import.title')}>
+      <EmptyState icon="hourglass-outline" title={title} message={t('transfer.import.keepOpen')}>
+        <ProgressBar label={title} value={share} />
+      </EmptyState>
+    </Screen>
+  );
+}
