@@ -52,6 +52,7 @@ test('from launch, a fill-up takes 4 taps, 3 numbers and no scrolling, with the 
   await page.keyboard.type('62.95');
   await tap(button(page, 'Save'));
 
+  await expect(page.getByText('Expense saved · 7.0 L/100 km')).toBeVisible();
   await expect(vehicleCard(page, 'Golf')).toContainText('10,500 km');
   expect(await effort.jsonValue()).toEqual({ taps: 4, scrolls: 0 });
   expect(await savedExpenses(phone, car)).toContainEqual(

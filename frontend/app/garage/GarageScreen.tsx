@@ -14,6 +14,8 @@ export function GarageScreen({ navigation }: TabScreenProps<'Garage'>): ReactEle
   const pulled = useFirstPullDone();
   const hasRoom = useHasRoomForVehicle();
   const isEmpty = vehicles.length === 0;
+  // Under one row of cards the alerts are in view, and leave the fill-up button where the thumb expects it.
+  const alertsFirst = vehicles.length > 2;
 
   function add(): void {
     if (hasRoom) navigation.navigate('VehicleForm');
@@ -47,11 +49,9 @@ export function GarageScreen({ navigation }: TabScreenProps<'Garage'>): ReactEle
           action={{ label: t('garage.add'), icon: 'add', onPress: add }}
         />
       )}
-      {!isEmpty && (
-        <GarageAlerts>
-          <VehicleGrid vehicles={vehicles} />
-        </GarageAlerts>
-      )}
+      {alertsFirst && <GarageAlerts />}
+      {!isEmpty && <VehicleGrid vehicles={vehicles} />}
+      {!alertsFirst && <GarageAlerts />}
     </Screen>
   );
 }

@@ -23,20 +23,20 @@ interface PhotoPagerProps {
 export function PhotoPager({ photos, index, onIndexChange, renderPhoto }: PhotoPagerProps): ReactElement {
   const t = useT();
   const scroller = useRef<ScrollView>(null);
-  const inView = useRef({ index: 0, width: 0 });
+  const inView = useRef(index);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
 
   useEffect(() => {
     // A change that came from a swipe needs no scrolling, which would tear the page from the finger.
-    if (inView.current.index === index && inView.current.width === width) return;
-    inView.current = { index, width };
+    if (inView.current === index) return;
+    inView.current = index;
     scroller.current?.scrollTo({ x: index * width, animated: false });
   }, [index, width]);
 
   function follow({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const page = Math.round(nativeEvent.contentOffset.x / width);
-    if (page === inView.current.index || !photos[page]) return;
-    inView.current.index = page;
+    if (page === inView.current || !photos[page]) return;
+    inView.current = page;
     onIndexChange(page);
   }
 
@@ -49,6 +49,7 @@ export function PhotoPager({ photos, index, onIndexChange, renderPhoto }: PhotoP
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={follow}
+        onContentSizeChange={() => scroller.current?.scrollTo({ x: index * width, animated: false })}
       >
         {photos.map((photo, page) => (
           <View key={photo.key} style={{ width, height }}>

@@ -18,7 +18,13 @@ export const documents: Translation<typeof english> = {
   renewNote: 'Das bisherige (bis {{day}}) bleibt im Verlauf und erinnert nicht mehr.',
   earlier: 'Frühere',
   status: { valid: 'Gültig', expired: 'Abgelaufen', renewed: 'Verlängert' },
-  field: { provider: 'Anbieter', number: 'Nummer', startDate: 'Beginn', expiryDate: 'Ablaufdatum' },
+  field: {
+    provider: 'Anbieter',
+    number: 'Nummer',
+    startDate: 'Beginn',
+    expiryDate: 'Ablaufdatum',
+    name: 'Name oder Anbieter',
+  },
   leads: {
     title: 'Erinnerungen',
     hint: 'Um {{time}}, so lange vor dem Ablauf.',

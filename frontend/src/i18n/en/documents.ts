@@ -15,7 +15,13 @@ export const documents = {
   renewNote: 'The one that runs to {{day}} stays in your history and stops reminding.',
   earlier: 'Earlier',
   status: { valid: 'Valid', expired: 'Expired', renewed: 'Renewed' },
-  field: { provider: 'Provider', number: 'Number', startDate: 'Start date', expiryDate: 'Expiry date' },
+  field: {
+    provider: 'Provider',
+    number: 'Number',
+    startDate: 'Start date',
+    expiryDate: 'Expiry date',
+    name: 'Name or provider',
+  },
   leads: {
     title: 'Reminders',
     hint: 'At {{time}}, this long before it expires.',

@@ -24,6 +24,7 @@ export const documents: Translation<typeof english> = {
     number: 'Numéro',
     startDate: 'Date de début',
     expiryDate: 'Date d’expiration',
+    name: 'Nom ou organisme',
   },
   leads: {
     title: 'Rappels',

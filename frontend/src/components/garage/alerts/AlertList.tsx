@@ -11,7 +11,7 @@ interface AlertListProps {
   alerts: readonly Alert[];
 }
 
-const MOST_LINES = 3;
+const MOST_LINES = 4;
 
 export function AlertList({ alerts }: AlertListProps): ReactElement {
   const t = useT();

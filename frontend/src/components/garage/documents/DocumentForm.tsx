@@ -1,6 +1,6 @@
 import { DOCUMENT_TYPES, type DocumentFields } from '@odomark/core';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useFormat } from '../../../format';
 import { useT } from '../../../i18n';
 import { askForReminders, useReminderPermission } from '../../../reminders';
@@ -27,6 +27,7 @@ export function DocumentForm({ draft }: DraftProps<'documents'>): ReactElement {
   const today = useToday();
   const form = useForm({ defaultValues: toDocumentValues(fields) });
   const { control } = form;
+  const type = useWatch({ control, name: 'type' });
   const types = DOCUMENT_TYPES.map((value) => ({
     value,
     label: t(`common.documentType.${value}`),
@@ -46,7 +47,7 @@ export function DocumentForm({ draft }: DraftProps<'documents'>): ReactElement {
       <TextField
         control={control}
         name="provider"
-        label={t('documents.field.provider')}
+        label={t(type === 'other' ? 'documents.field.name' : 'documents.field.provider')}
         autoCapitalize="words"
         optional
       />

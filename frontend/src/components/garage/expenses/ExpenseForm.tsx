@@ -17,7 +17,7 @@ import { RecordForm } from '../records/RecordForm';
 import { categoryOptions } from './categoryOptions';
 import { rememberedStation, toExpenseFields, toExpenseValues } from './expenseValues';
 import { FillFields } from './FillFields';
-import { usualFill, usualUnit } from './fills';
+import { consumptionText, usualFill, usualUnit } from './fills';
 import { StationField } from './StationField';
 
 /** Every category, with the kind of fill that this vehicle does not take at the end. */
@@ -50,7 +50,18 @@ export function ExpenseForm({ draft }: DraftProps<'expenses'>): ReactElement {
   }
 
   return (
-    <RecordForm draft={draft} form={form} toFields={(values) => toExpenseFields(values, fields, format)}>
+    <RecordForm
+      draft={draft}
+      form={form}
+      toFields={(values) => toExpenseFields(values, fields, format)}
+      resultOf={(expense) =>
+        consumptionText(
+          expense,
+          history.filter((other) => other.id !== id),
+          format,
+        )
+      }
+    >
       {saved?.maintenanceId ? <Banner tone="blue" icon="link" message={t('expenses.linked')} /> : null}
       <ChoiceField
         control={control}
@@ -60,6 +71,19 @@ export function ExpenseForm({ draft }: DraftProps<'expenses'>): ReactElement {
         onChange={adaptTo}
         scroll
       />
+      {!fill && (
+        <FieldRow>
+          <NumberField
+            control={control}
+            name="amount"
+            label={t('expenses.field.amount')}
+            decimals={currencyDecimals(currency)}
+            onChangeText={() => form.setValue('unitPrice', '')}
+            autoFocus={isBlank}
+          />
+          <CurrencyField control={control} name="currency" label={t('garage.record.currency')} />
+        </FieldRow>
+      )}
       <ReadingFields
         control={control}
         vehicle={vehicle}
@@ -73,26 +97,13 @@ export function ExpenseForm({ draft }: DraftProps<'expenses'>): ReactElement {
           <StationField form={form} category={fill} history={history} />
         </>
       ) : (
-        <>
-          <FieldRow>
-            <NumberField
-              control={control}
-              name="amount"
-              label={t('expenses.field.amount')}
-              decimals={currencyDecimals(currency)}
-              onChangeText={() => form.setValue('unitPrice', '')}
-              autoFocus={isBlank}
-            />
-            <CurrencyField control={control} name="currency" label={t('garage.record.currency')} />
-          </FieldRow>
-          <TextField
-            control={control}
-            name="station"
-            label={t('expenses.field.payee')}
-            autoCapitalize="words"
-            optional
-          />
-        </>
+        <TextField
+          control={control}
+          name="station"
+          label={t('expenses.field.payee')}
+          autoCapitalize="words"
+          optional
+        />
       )}
       <TextField control={control} name="note" label={t('expenses.field.note')} multiline optional />
     </RecordForm>

@@ -1,4 +1,14 @@
-import type { Expense, ExpenseCategory, ExpenseFields, QuantityUnit, Vehicle } from '@odomark/core';
+import {
+  consumptionSeries,
+  per100Km,
+  plusMonths,
+  type Expense,
+  type ExpenseCategory,
+  type ExpenseFields,
+  type QuantityUnit,
+  type Vehicle,
+} from '@odomark/core';
+import type { Format } from '../../../format';
 
 export type FillCategory = Extract<ExpenseCategory, 'fuel' | 'charging'>;
 
@@ -20,4 +30,17 @@ export function usualUnit(category: ExpenseCategory, history: readonly Expense[]
 export function recentStations(category: ExpenseCategory, history: readonly ExpenseFields[]): string[] {
   const recent = history.filter((expense) => expense.category === category).slice(0, RECENT_FILLS);
   return [...new Set(recent.flatMap(({ station }) => station ?? []))].slice(0, OFFERED_STATIONS);
+}
+
+/** The consumption of the stretch that a fill ends, if it began within the year before. */
+export function consumptionText(
+  fill: ExpenseFields,
+  others: readonly Expense[],
+  format: Format,
+): string | null {
+  const from = plusMonths(fill.date, -12);
+  const interval = consumptionSeries([fill, ...others.filter(({ date }) => date >= from)])
+    .flatMap(({ intervals }) => intervals)
+    .find(({ closedBy }) => closedBy === fill);
+  return interval && fill.quantityUnit ? format.economy(per100Km([interval]), fill.quantityUnit).text : null;
 }

@@ -37,7 +37,7 @@ export function NextServiceCard({ service, mayWrite }: NextServiceCardProps): Re
           {serviceDeadline(service, t, format)}
         </Text>
       </View>
-      <ProgressBar label={name} value={first.used} />
+      <ProgressBar label={name} value={first.used} tone={tone} />
       {mayWrite && (
         <Button
           variant={first.urgency === 'later' ? 'outline' : 'tinted'}

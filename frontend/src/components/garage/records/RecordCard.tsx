@@ -66,8 +66,9 @@ const styles = StyleSheet.create({
   body: { gap: 10, padding: space.md },
   summary: { flexDirection: 'row', gap: space.md },
   words: { flex: 1, justifyContent: 'center', gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  title: { flex: 1 },
+  // A wide figure drops beneath the title before it would break a word in two.
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.sm },
+  title: { flexGrow: 1, flexBasis: 124 },
   marks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: space.xs },
   footer: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -5,6 +5,7 @@ import { useT } from '../../../i18n';
 import { saveEntry } from '../../../store/entries';
 import { checkedEntry, FormScreen } from '../../form';
 import { showToast } from '../../ui';
+import { dotted } from '../dotted';
 import { deleteRecord } from './deleteRecord';
 import type { DraftProps } from './draft';
 
@@ -14,6 +15,8 @@ interface RecordFormProps<Kind extends RecordKind, Values extends FieldValues> e
   /** For a new record that is more than a plain addition. */
   title?: string;
   toFields(values: Values): Record<keyof EntryFields[Kind], unknown>;
+  /** A figure that the record gives, to show once it is saved. */
+  resultOf?(fields: EntryFields[Kind]): string | null;
   afterSave?(fields: EntryFields[Kind]): void;
   children: ReactNode;
 }
@@ -29,7 +32,7 @@ export function RecordForm<Kind extends RecordKind, Values extends FieldValues>(
     const fields = checkedEntry(kind, props.toFields(values));
     const openedWith = saved && !attentionId ? props.draft.fields : undefined;
     await saveEntry(kind, id, fields, { attentionId, openedWith });
-    showToast(t(`${area}.saved`), 'success');
+    showToast(dotted(t(`${area}.saved`), props.resultOf?.(fields)), 'success');
     props.afterSave?.(fields);
   }
 

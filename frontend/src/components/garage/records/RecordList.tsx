@@ -101,7 +101,9 @@ export function RecordList<Row extends { id: string }>(props: RecordListProps<Ro
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {mayWrite && <Button {...add} style={styles.add} />}
+      {mayWrite && (
+        <Button {...add} label={t('common.add')} accessibilityLabel={add.label} style={styles.add} />
+      )}
     </>
   );
 }
