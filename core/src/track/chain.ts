@@ -33,6 +33,10 @@ export class Chain {
     return chain;
   }
 
+  copy(): Chain {
+    return Object.assign(new Chain(this.kept), this, { waiting: [...this.waiting] });
+  }
+
   /** A receiver can repeat one wrong position for minutes, so agreeing is not enough without moving. */
   get isConvincing(): boolean {
     return this.hasMoved && this.fixCount >= CONVINCING_FIXES;

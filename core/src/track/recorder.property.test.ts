@@ -1,15 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  decodeTrack,
-  distanceM,
-  encodeTrack,
-  routeFigures,
-  TrackRecorder,
-  wholeTrack,
-  wrapLongitude,
-} from '.';
-import { recheckTrack } from './recorder';
+import { decodeTrack, distanceM, encodeTrack, routeFigures, wholeTrack, wrapLongitude } from '.';
+import { recheckTrack, TrackRecorder } from './recorder';
 
 const RUNS = { seed: 20_260_501, numRuns: 300 };
 

@@ -1,14 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import {
-  cleanTrack,
-  countPoints,
-  decodeTrack,
-  encodeTrack,
-  routeFigures,
-  trackBounds,
-  TrackRecorder,
-  wholeTrack,
-} from '.';
+import { cleanTrack, countPoints, decodeTrack, encodeTrack, routeFigures, trackBounds, wholeTrack } from '.';
+import { TrackRecorder } from './recorder';
 
 const START = Date.UTC(2026, 4, 1, 8);
 const DAY_S = 86_400;
@@ -149,6 +141,13 @@ describe('time', () => {
     expect(drive([fix(48, stray), ...good]).track).toEqual(track);
     expect(drive([...good, fix(48.001, stray)]).track).toEqual(track);
     expect(drive(good, [fix(48.001, stray)]).track).toEqual(track);
+  });
+
+  test('several lone strays do not add up to a trip', () => {
+    const received = northward(30).map((each, i) =>
+      i % 7 === 3 ? fix(each.lat, TWENTY_YEARS_S + i * 2) : each,
+    );
+    expect(routeFigures(cleanTrack([received]))).toMatchObject({ distanceM: 322.5, movingDurationS: 58 });
   });
 
   test('two trips a week apart, with no pause marked, stay two lines', () => {

@@ -1,5 +1,6 @@
 import { Chain, CONVINCING_FIXES } from './chain';
 import { storablePoint } from './codec';
+import { areDaysApart, inOrder } from './order';
 import { wholeTrack, type TrackPiece } from './pieces';
 import { TRACK_RULES } from './rules';
 import { tallyOf, type Tally, type TrackTotals } from './tally';
@@ -8,8 +9,6 @@ import type { Fix, Point, Segment } from './types';
 export function isAccurate({ accuracyM }: Fix): boolean {
   return accuracyM === null || accuracyM <= TRACK_RULES.worstAccuracyM;
 }
-
-const areDaysApart = (a: number, b: number): boolean => Math.abs(a - b) > TRACK_RULES.strayAfterMs;
 
 function isLate(t: number, reached: number | undefined): boolean {
   return reached !== undefined && t <= reached && !areDaysApart(t, reached);
@@ -22,7 +21,7 @@ function isLate(t: number, reached: number | undefined): boolean {
  * that the current chain was the wrong one, which is why a chain settles only once it is convincing.
  */
 export class TrackRecorder {
-  private readonly tally: Tally;
+  private tally: Tally;
   private ended: Segment[] = [];
   private open: Point[] = [];
   private current: Chain | null = null;
@@ -47,21 +46,22 @@ export class TrackRecorder {
     return piece;
   }
 
-  /** The few latest points, which later fixes may still change. */
-  unsettled(): Point[] {
-    return this.current?.ending() ?? [];
-  }
-
+  /** Of the settled points. */
   totals(): TrackTotals {
-    const tally = this.tally.copy();
-    for (const point of this.unsettled()) tally.add(point);
-    return tally.totals();
+    return this.tally.totals();
   }
 
-  /** For fixes that arrived together, in any order. */
+  copy(): TrackRecorder {
+    const copy = new TrackRecorder();
+    copy.tally = this.tally.copy();
+    [copy.ended, copy.open] = [[...this.ended], [...this.open]];
+    [copy.current, copy.rival] = [this.current?.copy() ?? null, this.rival?.copy() ?? null];
+    copy.closedAt = this.closedAt;
+    return copy;
+  }
+
   addAll(fixes: readonly Fix[]): void {
-    const dated = fixes.filter((fix) => Number.isFinite(fix.t));
-    for (const fix of dated.sort((a, b) => a.t - b.t)) this.add(fix);
+    for (const fix of inOrder(fixes)) this.add(fix);
   }
 
   add(fix: Fix): void {

@@ -53,15 +53,14 @@ function Preview({ route }: { route: Route }): ReactElement {
   const { answer, retry } = useRoutePreview(route.id);
   if (!answer) return <SkeletonList count={3} height={160} />;
   if (!answer.route) return <ErrorState error={answer.error} onRetry={retry} />;
+
+  const title = route.visibility === 'private' ? t('routes.preview.private') : undefined;
   return (
     <>
-      {route.visibility === 'private' && (
-        <Banner tone="neutral" icon="lock-closed" message={t('routes.preview.private')} />
-      )}
       {route.protectionOn ? (
-        <Banner tone="brand" icon="shield-checkmark" message={t('routes.preview.protected')} />
+        <Banner tone="brand" icon="shield-checkmark" title={title} message={t('routes.preview.protected')} />
       ) : (
-        <Banner message={t('routes.protection.exposed')} />
+        <Banner title={title} message={t('routes.protection.exposed')} />
       )}
       <ServedRouteBody route={answer.route} />
     </>

@@ -16,6 +16,12 @@ export function RoutesScreen({ navigation, route: { params } }: TabScreenProps<'
   const format = useFormat();
   const [segment, setSegment] = useState<'mine' | 'feed'>('mine');
   const [visibility, setVisibility] = useState<RouteFilter['visibility']>(ALL);
+  // A link to a vehicle's routes has to show them, even if the tab was left on the feed.
+  const [seenParams, setSeenParams] = useState(params);
+  if (params !== seenParams) {
+    setSeenParams(params);
+    setSegment('mine');
+  }
   const vehicleId = useVehicle(params?.vehicleId)?.id ?? ALL;
   const routes = useRoutes();
   const shown = useMemo(
@@ -31,7 +37,7 @@ export function RoutesScreen({ navigation, route: { params } }: TabScreenProps<'
 
   const segments = (
     <View style={styles.segments}>
-      <Segmented<typeof segment>
+      <Segmented
         label={t('routes.show')}
         value={segment}
         onChange={setSegment}

@@ -3,11 +3,12 @@ import {
   currentSpeedKmh,
   isAccurate,
   LIMITS,
-  TrackRecorder,
+  LiveTrack,
   wholeTrack,
   type Fix,
   type Segment,
   type TrackPiece,
+  type TrackProgress,
 } from '@odomark/core';
 import { BREAK } from './chunks';
 import { Journal } from './journal';
@@ -34,7 +35,8 @@ export class Drive {
   private head: DriveHead;
   private reading: Reading | null = null;
   private readonly journal: Journal;
-  private readonly recorder: TrackRecorder;
+  private readonly track: LiveTrack;
+  private progress: TrackProgress;
   private trail: TrackPiece;
   private pointCount: number;
   private countedAt: number | null = null;
@@ -47,10 +49,11 @@ export class Drive {
 
     const { track, isDamaged } = this.journal.read();
     const isUnbroken = this.isRecording && followsOn(track, arriving);
-    this.recorder = new TrackRecorder(track, isUnbroken);
+    this.track = new LiveTrack(track, isUnbroken);
+    this.progress = this.track.add([]);
     this.trail = extendTrail([], track);
     this.pointCount = countPoints(track);
-    if (!isUnbroken) this.keep(BREAK);
+    if (!isUnbroken) this.keep({ ...this.progress, settled: BREAK });
     if (isDamaged) this.notice = 'partlyRecovered';
     else if (this.isRecording && !isUnbroken) this.notice = 'recovered';
   }
@@ -71,25 +74,26 @@ export class Drive {
 
   /** How many more points fit in a route that the server will take. */
   get room(): number {
-    return Math.max(0, LIMITS.trackPoints - SPARE_POINTS - this.pointCount);
+    return Math.max(
+      0,
+      LIMITS.trackPoints - SPARE_POINTS - this.pointCount - countPoints(this.progress.unsettled),
+    );
   }
 
   add(fixes: readonly Fix[]): void {
-    const before = this.recorder.totals().recordedS;
-    this.recorder.addAll(fixes.slice(0, this.room));
-    this.keep(this.recorder.takeSettled());
+    const before = this.progress.totals.recordedS;
+    this.keep(this.track.add(fixes.slice(0, this.room)));
 
     const at = Date.now();
     const newest = fixes.reduce((a, b) => (b.t > a.t ? b : a));
     const speedKmh = currentSpeedKmh(newest, this.outline().at(-1) ?? []);
     this.reading = { at, isAccurate: isAccurate(newest), speedKmh };
     const isFirst = this.countedAt === null && this.reading.isAccurate;
-    if (isFirst || this.recorder.totals().recordedS !== before) this.countedAt = at;
+    if (isFirst || this.progress.totals.recordedS !== before) this.countedAt = at;
   }
 
   setStatus(status: DriveHead['status']): void {
-    this.recorder.endSegment();
-    this.keep(this.recorder.takeSettled());
+    this.keep(this.track.endSegment());
     this.reading = this.countedAt = null;
     this.head = { ...this.head, status };
     this.journal.setHead(this.head);
@@ -101,7 +105,7 @@ export class Drive {
     return {
       ...this.head,
       userId: this.userId,
-      totals: this.recorder.totals(),
+      totals: this.progress.totals,
       countedAt: this.countedAt,
       reading: this.reading,
       segments: this.head.status === 'stopped' ? this.journal.read().track : this.outline(),
@@ -110,13 +114,15 @@ export class Drive {
     };
   }
 
-  private keep(settled: TrackPiece): void {
-    this.journal.append(settled, this.recorder.unsettled());
+  private keep(progress: TrackProgress): void {
+    const { settled, unsettled } = progress;
+    this.progress = progress;
+    this.journal.append(settled, unsettled);
     this.trail = extendTrail(this.trail, settled);
     this.pointCount += countPoints(settled);
   }
 
   private outline(): Segment[] {
-    return wholeTrack([this.trail, [this.recorder.unsettled()]]);
+    return wholeTrack([this.trail, this.progress.unsettled]);
   }
 }

@@ -1,11 +1,4 @@
-import {
-  countPoints,
-  joinPieces,
-  wholeTrack,
-  type Point,
-  type Segment,
-  type TrackPiece,
-} from '@odomark/core';
+import { countPoints, joinPieces, wholeTrack, type Segment, type TrackPiece } from '@odomark/core';
 import { services } from '../device/services';
 import { BREAK, decodeChunk, encodeChunk } from './chunks';
 import { chunkKey, DRIVER_KEY, headKey, type DriveHead, type StoredDrive } from './storedDrive';
@@ -46,13 +39,13 @@ export class Journal {
     if (head.status === 'recording') this.unwritten.set(DRIVER_KEY, this.userId);
   }
 
-  append(settled: TrackPiece, unsettled: readonly Point[] = []): void {
+  append(settled: TrackPiece, unsettled: TrackPiece = []): void {
     this.open = joinPieces([this.open, settled]);
     if (countPoints(this.open) >= POINTS_PER_CHUNK) {
       this.sealed.push(this.stage(this.open));
       this.open = [[]];
     }
-    this.stage(joinPieces([this.open, [unsettled]]));
+    this.stage(joinPieces([this.open, unsettled]));
   }
 
   async flush(): Promise<void> {

@@ -29,7 +29,7 @@ export function tap(page: Page, name: string) {
 }
 
 export function openTab(page: Page, name: 'Record' | 'Routes') {
-  return page.getByRole('tab', { name, exact: true }).click();
+  return page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 }
 
 export function shown(page: Page, text: string | RegExp) {

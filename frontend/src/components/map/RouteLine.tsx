@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import { projection, type Camera, type Pixel, type Size } from './camera';
-import { routePaths } from './paths';
+import { routePath } from './paths';
 
 interface RouteLineProps {
   segments: readonly Segment[];
@@ -12,28 +12,30 @@ interface RouteLineProps {
   look: 'thumbnail' | 'finished' | 'live';
 }
 
-const THUMBNAIL_SCALE = 0.5;
+const SCALES = { thumbnail: 0.6, finished: 1, live: 1.2 };
 const ROUNDED = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
 export function RouteLine({ segments, camera, size, look }: RouteLineProps): ReactElement | null {
   const { colors, tones } = useTheme();
   const project = projection(camera, size);
   const [first, beforeLast, last] = [segments[0]?.[0], segments.at(-1)?.at(-2), segments.at(-1)?.at(-1)];
-  if (!first || !last) return null;
-
-  const { line, arrows } = routePaths(segments, camera, size);
-  const isLarge = look !== 'thumbnail';
-  const scale = isLarge ? 1 : THUMBNAIL_SCALE;
+  const scale = SCALES[look];
   const placed = ({ x, y }: Pixel): string => `translate(${x} ${y}) scale(${scale})`;
+  if (!first || !last) {
+    const middle = project(camera.centre);
+    return look === 'live' ? (
+      <G transform={placed(middle)}>
+        <PositionMark from={middle} to={middle} />
+      </G>
+    ) : null;
+  }
+
+  const line = routePath(segments, camera, size);
   const ring = { stroke: colors.card, strokeWidth: 3 };
   return (
     <>
-      {isLarge && (
-        <Path d={line} {...ROUNDED} stroke={tones.brand.solid} strokeOpacity={0.1} strokeWidth={16} />
-      )}
-      <Path d={line} {...ROUNDED} stroke={colors.card} strokeWidth={10 * scale} />
-      <Path testID="route-line" d={line} {...ROUNDED} stroke={tones.brand.solid} strokeWidth={5.5 * scale} />
-      {isLarge && arrows !== '' && <Path d={arrows} {...ROUNDED} stroke={colors.card} strokeWidth={1.2} />}
+      <Path d={line} {...ROUNDED} stroke={colors.card} strokeWidth={8 * scale} />
+      <Path testID="route-line" d={line} {...ROUNDED} stroke={tones.brand.solid} strokeWidth={4 * scale} />
       <G transform={placed(project(first))}>
         <Circle r={8} fill={tones.green.solid} {...ring} />
       </G>

@@ -4,7 +4,7 @@ import { frame, move, type Camera, type Pixel, type Size } from './camera';
 
 const LIVE_METRES_PER_PIXEL = 4;
 /** Keeps the route clear of the buttons and the scale bar. */
-const PADDING = { left: 28, right: 72, top: 28, bottom: 48 };
+const PADDING = { left: 28, right: 72, top: 48, bottom: 44 };
 
 interface CameraControl {
   camera: Camera;

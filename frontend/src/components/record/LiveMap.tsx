@@ -5,7 +5,7 @@ import { services } from '../../device/services';
 import { useT } from '../../i18n';
 import { signalAt, type DriveView } from '../../recording';
 import { radius, shadow, space, themedStyles } from '../../theme';
-import { Card, IconTile, Pill, Text } from '../ui';
+import { Card, Pill, Text } from '../ui';
 
 interface LiveMapProps {
   drive: DriveView | null;
@@ -26,15 +26,21 @@ export function LiveMap({ drive, now }: LiveMapProps): ReactElement {
   const signal = drive?.status === 'recording' && signalAt(drive, now);
   return (
     <Card padded={false} style={styles.card}>
-      {isFocused && <RouteMap live segments={drive?.segments ?? NO_SEGMENTS} label={t('record.liveMap')} />}
+      {isFocused && (
+        <RouteMap
+          live={status !== 'stopped'}
+          inPage
+          segments={drive?.segments ?? NO_SEGMENTS}
+          label={t('record.liveMap')}
+        />
+      )}
       <View aria-live="polite" style={styles.pills}>
         <Pill label={t(`record.status.${status}`)} tone={STATUS_TONES[status]} />
         {signal && <Pill icon="cellular" label={t(`record.signal.${signal}`)} tone={SIGNAL_TONES[signal]} />}
       </View>
       {!drive && (
         <View style={styles.hint}>
-          <IconTile icon="phone-portrait-outline" />
-          <Text variant="small" color="muted" style={styles.hintText}>
+          <Text variant="caption" color="muted" center>
             {t('record.readyHint')}
           </Text>
         </View>
@@ -58,16 +64,14 @@ const useStyles = themedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   hint: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+    alignSelf: 'center',
     // Clear of the map provider's mark, which has to stay visible.
     marginBottom: 32,
     marginHorizontal: space.md,
-    padding: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: shadow.card,
   },
-  hintText: { flex: 1 },
 }));

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { LocationPermission } from '../../device/location';
 import { services } from '../../device/services';
 import { useT } from '../../i18n';
@@ -11,8 +12,12 @@ interface PermissionHelpProps {
   compact?: boolean;
 }
 
+/** On a shorter screen the picture would push the button out of sight. */
+const ROOMY_HEIGHT = 740;
+
 export function PermissionHelp({ permission, onRequest, compact }: PermissionHelpProps): ReactElement {
   const t = useT();
+  const { height } = useWindowDimensions();
   const settings: LabelledAction = {
     label: t('common.openSettings'),
     icon: 'settings-outline',
@@ -23,10 +28,11 @@ export function PermissionHelp({ permission, onRequest, compact }: PermissionHel
     title: t(`record.permission.${permission}.title`),
     message: t(`record.permission.${permission}.message`),
     action: permission === 'unasked' ? allow : settings,
-  };
-  if (compact) return <Banner icon="location" {...help} />;
+    tone: permission === 'unasked' ? 'brand' : 'amber',
+  } as const;
+  if (compact || height < ROOMY_HEIGHT) return <Banner icon="location" {...help} />;
   return (
-    <EmptyState icon="location-outline" tone={permission === 'unasked' ? 'brand' : 'amber'} {...help}>
+    <EmptyState icon="location-outline" {...help}>
       {permission === 'unasked' && <Button variant="ghost" {...settings} />}
     </EmptyState>
   );

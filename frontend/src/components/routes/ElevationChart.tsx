@@ -30,8 +30,8 @@ export function ElevationChart({ profile, figures }: ElevationChartProps): React
   const ticks = roundTicks(lowestM / unitM, highestM / unitM, LEAST_TICK_M / unitM).map(
     (tick) => tick * unitM,
   );
-  const step = roundDistance(lengthM / 2, format);
-  const marks = [1, 2, 3, 4]
+  const step = roundDistance(lengthM / 3, format);
+  const marks = (lengthM * LAST_MARK_AT >= 5 * step.metres ? [0, 2, 4, 6] : [0, 1, 2, 3, 4])
     .map((count) => ({ at: (count * step.metres) / lengthM, label: step.label(count) }))
     .filter(({ at }) => at <= LAST_MARK_AT);
   const summary = t('routes.elevation.summary', {

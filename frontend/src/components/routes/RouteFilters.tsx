@@ -1,8 +1,9 @@
 import type { Route, Visibility } from '@odomark/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { useVehicles } from '../../store/vehicles';
+import { space } from '../../theme';
 import { visibilityOptions } from '../form';
 import { Chips } from '../ui';
 import { vehicleOption } from './vehicleOption';
@@ -32,14 +33,16 @@ export function RouteFilters({ filter, onFilter }: RouteFilterProps): ReactEleme
   const t = useT();
   const vehicles = useVehicles();
   return (
-    <View>
+    <View style={styles.filters}>
       <Chips
+        inset={false}
         label={t('routes.filter.vehicle')}
         options={[{ value: ALL, label: t('routes.filter.allVehicles') }, ...vehicles.map(vehicleOption)]}
         value={filter.vehicleId}
         onChange={(vehicleId) => onFilter({ ...filter, vehicleId })}
       />
       <Chips<RouteFilter['visibility']>
+        inset={false}
         label={t('routes.filter.visibility')}
         options={[{ value: ALL, label: t('common.all') }, ...visibilityOptions(t)]}
         value={filter.visibility}
@@ -48,3 +51,5 @@ export function RouteFilters({ filter, onFilter }: RouteFilterProps): ReactEleme
     </View>
   );
 }
+
+const styles = StyleSheet.create({ filters: { paddingBottom: space.sm } });

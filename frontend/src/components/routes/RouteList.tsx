@@ -55,9 +55,7 @@ export function RouteList({ shown, filter, onFilter }: RouteListProps): ReactEle
   return (
     <>
       {isLoaded && <SnapshotTaker />}
-      <RouteFilters filter={filter} onFilter={onFilter} />
       <FlashList
-        key={`${filter.vehicleId} ${filter.visibility}`}
         data={shown}
         renderItem={renderRoute}
         keyExtractor={keyOf}
@@ -65,6 +63,7 @@ export function RouteList({ shown, filter, onFilter }: RouteListProps): ReactEle
         maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
         refreshing={refreshing}
         onRefresh={refresh}
+        ListHeaderComponent={<RouteFilters filter={filter} onFilter={onFilter} />}
         ListEmptyComponent={
           <EmptyState
             icon="funnel-outline"
@@ -78,4 +77,4 @@ export function RouteList({ shown, filter, onFilter }: RouteListProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingHorizontal: space.gutter, paddingVertical: space.sm } });
+const styles = StyleSheet.create({ list: { paddingHorizontal: space.gutter, paddingBottom: space.sm } });

@@ -14,7 +14,7 @@ export const record: Translation<typeof english> = {
   speed: 'Tempo',
   status: { ready: 'Bereit', recording: 'Aufzeichnung', paused: 'Pausiert', stopped: 'Nicht gespeichert' },
   signal: { searching: 'GPS-Suche', good: 'GPS gut', weak: 'GPS schwach', lost: 'Kein GPS' },
-  readyHint: 'Tippe auf Start und leg das Handy weg. Die Aufzeichnung läuft auch bei gesperrtem Display.',
+  readyHint: 'Zeichnet auch bei gesperrtem Display auf.',
   notification: { title: 'Fahrt wird aufgezeichnet', body: 'Öffne Odomark zum Pausieren oder Stoppen.' },
   noVehicle: {
     title: 'Füge zuerst ein Fahrzeug hinzu',

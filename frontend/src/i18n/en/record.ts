@@ -11,7 +11,7 @@ export const record = {
   speed: 'Speed',
   status: { ready: 'Ready', recording: 'Recording', paused: 'Paused', stopped: 'Not saved yet' },
   signal: { searching: 'Finding GPS', good: 'Good GPS', weak: 'Weak GPS', lost: 'No GPS signal' },
-  readyHint: 'Tap Start, then put your phone away. Recording goes on with the screen off.',
+  readyHint: 'Recording goes on with the screen off.',
   notification: { title: 'Recording your drive', body: 'Open Odomark to pause or stop.' },
   noVehicle: {
     title: 'Add a vehicle first',

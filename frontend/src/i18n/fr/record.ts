@@ -14,7 +14,7 @@ export const record: Translation<typeof english> = {
   speed: 'Vitesse',
   status: { ready: 'Prêt', recording: 'En cours', paused: 'En pause', stopped: 'Non enregistré' },
   signal: { searching: 'Recherche GPS', good: 'Bon signal GPS', weak: 'GPS faible', lost: 'Pas de GPS' },
-  readyHint: 'Touchez Démarrer, puis rangez votre téléphone. Le suivi continue écran éteint.',
+  readyHint: 'Le suivi continue écran éteint.',
   notification: { title: 'Trajet en cours', body: 'Ouvrez Odomark pour mettre en pause ou arrêter.' },
   noVehicle: {
     title: 'Ajoutez d’abord un véhicule',
