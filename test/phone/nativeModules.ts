@@ -1,5 +1,6 @@
 // The native halves of the device libraries, for Jest. Import this first; the libraries' own JavaScript then runs on top.
 import { NativeModules } from 'react-native';
+import appConfig from '../../frontend/app.config';
 
 export const stored = new Map();
 
@@ -26,10 +27,17 @@ export const netInfo = {
 
 export const datePicker = { open: jest.fn(), dismiss: jest.fn() };
 
+const initialWindowMetrics = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
 const reactNativeModules = {
   RNCAsyncStorage: asyncStorage,
   RNCNetInfo: netInfo,
   RNCDatePicker: datePicker,
+  RNCSafeAreaContext: { getConstants: () => ({ initialWindowMetrics }) },
+  RNMapsAirModule: {},
   RNCTimePicker: {},
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
@@ -64,5 +72,14 @@ Object.assign(globalThis.expo.modules, {
   ExpoImageManipulator: imageManipulator,
   ExpoDocumentPicker: documentPicker,
   ExpoSharing: sharing,
+  ExponentConstants: { executionEnvironment: 'bare', manifest: JSON.stringify(appConfig) },
+  ExpoNotificationsEmitter: {
+    __expo_module_name__: 'ExpoNotificationsEmitter',
+    getLastNotificationResponse: () => null,
+  },
+  ExpoNotificationPermissionsModule: {
+    getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  },
+  ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: async () => [] },
   ExpoWebBrowser: webBrowser,
 });
