@@ -81,5 +81,8 @@ Object.assign(globalThis.expo.modules, {
     getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
   },
   ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: async () => [] },
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
+  ExpoNotificationChannelGroupManager: {},
+  ExpoTopicSubscriptionModule: {},
   ExpoWebBrowser: webBrowser,
 });

@@ -41,7 +41,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   ],
 
   server: [
-    async ({ appUrl }, use) => {
+    async ({}, use) => {
       const server = await startTestServer();
       await use(server);
       await server.close();
