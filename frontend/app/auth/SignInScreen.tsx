@@ -13,7 +13,7 @@ export function SignInScreen(): ReactElement {
   const lastEmail = useSession(({ expired }) => expired?.email ?? '');
   const [{ email, sent }, setStep] = useState({ email: lastEmail, sent: false });
   // Not centred, or the fields would move when a banner or the social buttons appear.
-  const paddingTop = Math.max(0, useWindowDimensions().height - USUAL_HEIGHT) / 3;
+  const paddingTop = Math.max(space.lg, (useWindowDimensions().height - USUAL_HEIGHT) / 3);
   return (
     <Screen scroll={false}>
       <FormScroll>

@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../src/components/ui';
 import { useT } from '../../src/i18n';
-import { space, textStyles, themedStyles, useTheme } from '../../src/theme';
+import { space } from '../../src/theme';
 import { tabScreens } from './areaScreens';
 import type { TabParams } from './params';
 import { screenLayout } from './ScreenLayout';
+import { TabLabel } from './TabLabel';
 import { useTabBadges } from './useTabBadges';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -15,9 +17,7 @@ const ICONS = { Record: 'navigate-circle', Routes: 'map', Garage: 'car-sport', P
 const BAR_HEIGHT = 62;
 
 export function Tabs(): ReactElement {
-  const styles = useStyles();
   const t = useT();
-  const { colors, tones } = useTheme();
   const insets = useSafeAreaInsets();
   const badges = useTabBadges();
 
@@ -30,14 +30,11 @@ export function Tabs(): ReactElement {
         headerShown: false,
         title: t(`common.tabs.${name}`),
         tabBarAccessibilityLabel: [t(`common.tabs.${name}`), badges[name]?.label].filter(Boolean).join(', '),
-        tabBarActiveTintColor: tones.brand.text,
-        tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: styles.label,
-        tabBarBadge: badges[name] && (badges[name].count ?? ''),
-        tabBarBadgeStyle: [styles.badge, badges[name]?.count === undefined && styles.dot],
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
+        tabBarLabel: ({ children, focused }) => (
+          <TabLabel label={children} focused={focused} badge={badges[name]} />
+        ),
         tabBarIcon: ({ focused }) => (
           <Icon
             name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
@@ -54,15 +51,4 @@ export function Tabs(): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  bar: { paddingTop: space.xs, borderTopWidth: 1, elevation: 0 },
-  label: { ...textStyles.tag, fontFamily: 'System' },
-  dot: { top: 0, end: 0, minWidth: 10, height: 10 },
-  badge: {
-    fontFamily: 'System',
-    color: colors.onSolid,
-    backgroundColor: colors.danger,
-    fontSize: textStyles.tag.fontSize,
-    fontWeight: '700',
-  },
-}));
+const styles = StyleSheet.create({ bar: { paddingTop: space.xs, borderTopWidth: 1, elevation: 0 } });

@@ -4,7 +4,7 @@ import { useDrive } from '../../src/recording';
 import { useInvitations } from '../../src/store/members';
 import type { TabParams } from './params';
 
-interface TabBadge {
+export interface TabBadge {
   /** Read out after the tab's name. */
   label: string;
   /** Without one, the badge is a dot. */

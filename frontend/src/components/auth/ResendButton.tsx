@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
 import { requestCode } from '../../store/session';
-import { Button, showToast } from '../ui';
+import { Button, Text, showToast } from '../ui';
 
 interface ResendButtonProps {
   email: string;
@@ -31,13 +32,12 @@ export function ResendButton({ email, onSent }: ResendButtonProps): ReactElement
     showToast(t('auth.resent'));
   }
 
+  if (!waiting) return <Button label={t('auth.resend')} variant="ghost" size="small" onPress={resend} />;
   return (
-    <Button
-      label={waiting ? t('auth.resendIn', { seconds }) : t('auth.resend')}
-      variant="ghost"
-      size="small"
-      disabled={waiting}
-      onPress={resend}
-    />
+    <Text variant="small" color="muted" center style={styles.countdown}>
+      {t('auth.resendIn', { seconds })}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: 13 } });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { services } from '../../device/services';
 import { useFormat } from '../../format';
 import { useT } from '../../i18n';
@@ -14,11 +14,15 @@ interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> 
   latest?: string;
 }
 
+/** Below this, half a row has room for the date alone. */
+const LEAST_WIDTH_FOR_ICON = 360;
+
 export function DateField<Values extends FieldValues>(props: DateFieldProps<Values>): ReactElement {
   const t = useT();
   const format = useFormat();
   const { value, setValue, invalid, frameProps } = useField<Values, string | null>(props);
   const { label, optional, earliest, latest } = props;
+  const isNarrow = useWindowDimensions().width < LEAST_WIDTH_FOR_ICON;
   const { DatePicker } = services();
   return (
     <FieldFrame {...frameProps}>
@@ -28,7 +32,7 @@ export function DateField<Values extends FieldValues>(props: DateFieldProps<Valu
             <PickedValue
               text={value ? format.day(value) : undefined}
               placeholder={t('common.form.choose')}
-              icon="calendar-outline"
+              icon={value && isNarrow ? undefined : 'calendar-outline'}
               invalid={invalid}
             />
           </DatePicker>

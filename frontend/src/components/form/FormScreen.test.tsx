@@ -102,6 +102,13 @@ test.each([
   expect(isOpen()).toBe(true);
 });
 
+test('a form cannot be closed while its save may still fail', async () => {
+  await openForm(() => new Promise((_resolve, reject) => setTimeout(reject, 900, new Refusal('forbidden'))));
+  await press('Save');
+  await press('Close');
+  expect(screen.getByText('You do not have permission to do this.')).toBeOnTheScreen();
+});
+
 test('an untouched form closes at once', async () => {
   await openForm();
   await press('Close');

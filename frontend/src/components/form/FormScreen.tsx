@@ -28,7 +28,6 @@ interface FormScreenProps<Values extends FieldValues> {
   fieldNames?: FieldNames<Values>;
   /** Changes that the form's fields do not hold, such as photos. */
   unsaved?: boolean;
-  guard?: boolean;
   /** Resolves to false to stay on the form. */
   onSubmit(values: Values): Promise<unknown>;
   /** Leaves the screen. Goes back by default. */
@@ -37,11 +36,11 @@ interface FormScreenProps<Values extends FieldValues> {
 }
 
 export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactElement {
-  const { form, title, subtitle, actions, secondary, unsaved = false, guard = true } = props;
+  const { form, title, subtitle, actions, secondary, unsaved = false } = props;
   const t = useT();
   const navigation = useNavigation();
-  const { isDirty } = useFormState({ control: form.control });
-  const liftGuard = useUnsavedGuard(guard && (isDirty || unsaved));
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const liftGuard = useUnsavedGuard(isDirty || unsaved, isSubmitting);
   // The screen can still be tapped while it slides away.
   const [leaving, setLeaving] = useState(false);
 

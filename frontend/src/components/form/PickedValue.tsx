@@ -6,7 +6,7 @@ import { Icon, InputBox, Text } from '../ui';
 interface PickedValueProps {
   text: string | undefined;
   placeholder: string;
-  icon: IconName;
+  icon?: IconName;
   invalid?: boolean;
 }
 
@@ -17,7 +17,7 @@ export function PickedValue({ text, placeholder, icon, invalid }: PickedValuePro
       <Text variant="input" color={text ? 'ink' : 'muted'} numberOfLines={2} style={styles.text}>
         {text ?? placeholder}
       </Text>
-      <Icon name={icon} size={18} color="muted" />
+      {icon && <Icon name={icon} size={18} color="muted" />}
     </InputBox>
   );
 }

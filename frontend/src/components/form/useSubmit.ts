@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { failedFields, failureMessage, limitOf, showUpgradePrompt } from '../ui';
@@ -23,6 +23,10 @@ export function useSubmit<Values extends FieldValues>(
   const [failure, setFailure] = useState<string | null>(null);
   const { isSubmitting } = useFormState({ control: form.control });
   const fields = mountedFields(form.control);
+
+  useEffect(() => {
+    if (failure) AccessibilityInfo.announceForAccessibility(failure);
+  }, [failure]);
 
   function showRefusal(error: unknown): void {
     const problems = Object.entries(failedFields(error));

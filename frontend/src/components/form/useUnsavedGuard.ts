@@ -13,13 +13,13 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before the screen is left by any means. Returns how to leave without the question. */
-export function useUnsavedGuard(unsaved: boolean): () => void {
+/** Asks before the screen is left by any means, and holds it while a save may still fail. Returns how to lift that. */
+export function useUnsavedGuard(unsaved: boolean, saving: boolean): () => void {
   const navigation = useNavigation();
   const lifted = useRef(false);
 
-  usePreventRemove(unsaved, async ({ data }) => {
-    if (lifted.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  usePreventRemove(unsaved || saving, async ({ data }) => {
+    if (lifted.current || (!saving && (await confirmDiscard()))) navigation.dispatch(data.action);
   });
 
   return () => {

@@ -1,6 +1,6 @@
 import type { PhotoTarget } from '@odomark/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { addPhotos, removePhoto, usePhotos } from '../../store/photos';
 import { radius, themedStyles } from '../../theme';
@@ -36,15 +36,18 @@ export function AvatarButton({ username }: AvatarButtonProps): ReactElement {
   }
 
   return (
-    <Touchable
-      label={t(photo ? 'profile.avatar.change' : 'profile.avatar.add')}
-      onPress={() => (photo ? replaceOrRemove(photo.key) : pick())}
-    >
+    <View>
       <Avatar user={{ username, avatarKey: null }} picture={photo?.thumbnail} size={80} />
-      <View style={styles.badge}>
-        <Icon name="camera" size={14} color="onSolid" />
-      </View>
-    </Touchable>
+      <Touchable
+        label={t(photo ? 'profile.avatar.change' : 'profile.avatar.add')}
+        onPress={() => (photo ? replaceOrRemove(photo.key) : pick())}
+        style={StyleSheet.absoluteFill}
+      >
+        <View style={styles.badge}>
+          <Icon name="camera" size={14} color="onSolid" />
+        </View>
+      </Touchable>
+    </View>
   );
 }
 

@@ -12,38 +12,34 @@ interface RowProps {
   value?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Takes the place of the icon. */
-  left?: ReactNode;
   right?: ReactNode;
   onPress?(): unknown;
 }
 
-export function Row({ label, hint, value, icon, tone, left, right, onPress }: RowProps): ReactElement {
+export function Row({ label, hint, value, icon, tone, right, onPress }: RowProps): ReactElement {
+  // A row that states a fact stresses its value. Any other stresses its label.
+  const isFact = Boolean(value) && !onPress;
   const content = (
     <>
-      {left ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View accessible={!onPress} style={styles.words}>
-        <View style={styles.line}>
-          <Text
-            variant={value && !onPress ? 'body' : 'bodyStrong'}
-            color={value && !onPress ? 'muted' : 'ink'}
-            style={styles.text}
-          >
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View accessible={!onPress} style={[styles.words, !hint && styles.wrapping]}>
+        <View style={styles.shrinking}>
+          <Text variant={isFact ? 'body' : 'bodyStrong'} color={isFact ? 'muted' : 'ink'}>
             {label}
           </Text>
-          {value ? (
-            <Text
-              variant={onPress ? 'body' : 'subheading'}
-              color={onPress ? 'muted' : 'ink'}
-              style={styles.text}
-            >
-              {value}
+          {hint ? (
+            <Text variant="small" color="muted">
+              {hint}
             </Text>
           ) : null}
         </View>
-        {hint ? (
-          <Text variant="small" color="muted">
-            {hint}
+        {value ? (
+          <Text
+            variant={isFact ? 'subheading' : 'body'}
+            color={isFact ? 'ink' : 'muted'}
+            style={hint ? styles.besideHint : styles.shrinking}
+          >
+            {value}
           </Text>
         ) : null}
       </View>
@@ -68,14 +64,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  words: { flex: 1 },
-  // A value that does not fit beside its label drops beneath it.
-  line: {
+  words: {
+    flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: space.md,
+    columnGap: space.sm,
   },
-  text: { maxWidth: '100%' },
+  wrapping: { flexWrap: 'wrap' },
+  shrinking: { flexShrink: 1 },
+  besideHint: { flexShrink: 0, maxWidth: '60%', textAlign: 'right' },
 });

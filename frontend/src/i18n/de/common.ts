@@ -11,7 +11,6 @@ export const common: Translation<typeof english> = {
   discard: 'Verwerfen',
   done: 'Fertig',
   edit: 'Bearbeiten',
-  more: 'Mehr',
   remove: 'Entfernen',
   retry: 'Erneut versuchen',
   save: 'Speichern',
@@ -75,7 +74,6 @@ export const common: Translation<typeof english> = {
     parking: 'Parken',
     other: 'Sonstiges',
   },
-  quantityUnit: { L: 'Liter', kWh: 'Kilowattstunden', kg: 'Kilogramm' },
   maintenanceType: { service: 'Inspektion', repair: 'Reparatur', tyres: 'Reifen', other: 'Sonstiges' },
   documentType: { insurance: 'Versicherung', inspection: 'Hauptuntersuchung', other: 'Sonstiges' },
   recordsAccess: { none: 'Kein Zugriff', view: 'Ansehen', edit: 'Bearbeiten' },
@@ -87,7 +85,6 @@ export const common: Translation<typeof english> = {
   economyUnit: { lPer100Km: 'L/100 km', kmPerL: 'km/L', usMpg: 'mpg (US)', ukMpg: 'mpg (UK)' },
   energyEconomyUnit: { kWhPer100Km: 'kWh/100 km', miPerKWh: 'mi/kWh' },
   socialProvider: { apple: 'Apple', google: 'Google' },
-  storePlatform: { ios: 'App Store', android: 'Google Play' },
   reportReason: {
     offensive: 'Anstößiger Inhalt',
     privacy: 'Verletzt die Privatsphäre',

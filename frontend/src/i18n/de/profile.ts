@@ -31,7 +31,7 @@ export const profile: Translation<typeof english> = {
   },
   visibility: {
     label: 'Standard-Sichtbarkeit',
-    hint: 'Gilt für neue Fahrten und Fahrzeuge. Du kannst sie jeweils ändern.',
+    hint: 'Gilt für neue Fahrten. Du kannst sie jeweils ändern.',
   },
   language: {
     label: 'Sprache',

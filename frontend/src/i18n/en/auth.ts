@@ -12,7 +12,7 @@ export const auth = {
   code: 'Code',
   signIn: 'Sign in',
   resend: 'Send a new code',
-  resendIn: 'Send a new code in {{seconds, number}} s',
+  resendIn: 'You can ask for a new code in {{seconds, number}} s',
   resent: 'A new code is on its way.',
   otherEmail: 'Use another address',
   expired: 'Your sign-in has ended',

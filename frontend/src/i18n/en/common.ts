@@ -8,7 +8,6 @@ export const common = {
   discard: 'Discard',
   done: 'Done',
   edit: 'Edit',
-  more: 'More',
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',
@@ -69,7 +68,6 @@ export const common = {
     parking: 'Parking',
     other: 'Other',
   },
-  quantityUnit: { L: 'Litres', kWh: 'Kilowatt-hours', kg: 'Kilograms' },
   maintenanceType: { service: 'Service', repair: 'Repair', tyres: 'Tyres', other: 'Other' },
   documentType: { insurance: 'Insurance', inspection: 'Inspection', other: 'Other' },
   recordsAccess: { none: 'No access', view: 'View', edit: 'Edit' },
@@ -81,7 +79,6 @@ export const common = {
   economyUnit: { lPer100Km: 'L/100 km', kmPerL: 'km/L', usMpg: 'mpg (US)', ukMpg: 'mpg (UK)' },
   energyEconomyUnit: { kWhPer100Km: 'kWh/100 km', miPerKWh: 'mi/kWh' },
   socialProvider: { apple: 'Apple', google: 'Google' },
-  storePlatform: { ios: 'App Store', android: 'Google Play' },
   reportReason: {
     offensive: 'Offensive content',
     privacy: 'Invades someone’s privacy',

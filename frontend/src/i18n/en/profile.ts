@@ -28,7 +28,7 @@ export const profile = {
   },
   visibility: {
     label: 'Default visibility',
-    hint: 'New routes and vehicles start with this. You can change it for each one.',
+    hint: 'New routes start with this. You can change it for each one.',
   },
   language: {
     label: 'Language',

@@ -11,7 +11,6 @@ export const common: Translation<typeof english> = {
   discard: 'Abandonner',
   done: 'Terminé',
   edit: 'Modifier',
-  more: 'Plus',
   remove: 'Retirer',
   retry: 'Réessayer',
   save: 'Enregistrer',
@@ -75,7 +74,6 @@ export const common: Translation<typeof english> = {
     parking: 'Parking',
     other: 'Autre',
   },
-  quantityUnit: { L: 'Litres', kWh: 'Kilowattheures', kg: 'Kilogrammes' },
   maintenanceType: { service: 'Révision', repair: 'Réparation', tyres: 'Pneus', other: 'Autre' },
   documentType: { insurance: 'Assurance', inspection: 'Contrôle technique', other: 'Autre' },
   recordsAccess: { none: 'Aucun accès', view: 'Consulter', edit: 'Modifier' },
@@ -87,7 +85,6 @@ export const common: Translation<typeof english> = {
   economyUnit: { lPer100Km: 'L/100 km', kmPerL: 'km/L', usMpg: 'mpg (US)', ukMpg: 'mpg (UK)' },
   energyEconomyUnit: { kWhPer100Km: 'kWh/100 km', miPerKWh: 'mi/kWh' },
   socialProvider: { apple: 'Apple', google: 'Google' },
-  storePlatform: { ios: 'App Store', android: 'Google Play' },
   reportReason: {
     offensive: 'Contenu choquant',
     privacy: 'Atteinte à la vie privée',

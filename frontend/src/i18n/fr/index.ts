@@ -13,7 +13,6 @@ import { routes } from './routes';
 import { social } from './social';
 import { stats } from './stats';
 import { subscription } from './subscription';
-import { sync } from './sync';
 import { transfer } from './transfer';
 
 export const fr = {
@@ -32,6 +31,5 @@ export const fr = {
   social,
   stats,
   subscription,
-  sync,
   transfer,
 };

@@ -31,7 +31,7 @@ export const profile: Translation<typeof english> = {
   },
   visibility: {
     label: 'Visibilité par défaut',
-    hint: 'S’applique aux nouveaux trajets et véhicules. Vous pouvez la changer pour chacun.',
+    hint: 'S’applique aux nouveaux trajets. Vous pouvez la changer pour chacun.',
   },
   language: {
     label: 'Langue',
