@@ -82,6 +82,15 @@ test('a refused deletion brings the entry back, and can be retried', async () =>
   expect((await entriesOnServer(member.user)).expenses).toEqual({});
 });
 
+test('an entry made and deleted offline needs no attention when both writes are refused', async () => {
+  const { member, car, setAccess } = await newSharedCar(server);
+  await member.phone.setOnline(false);
+  await member.phone.delete('expenses', await member.phone.add('expenses', expense(car)));
+  await setAccess('view');
+  await member.phone.setOnline(true);
+  expect(member.phone.engine.queue.all()).toEqual([]);
+});
+
 test('what depends on a refused vehicle waits with it, and follows it on a retry', async () => {
   const { user, phone, car, route } = await refusedCar();
   await phone.launch();

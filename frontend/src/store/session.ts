@@ -52,7 +52,7 @@ export function signIn(email: string, code: string): Promise<void> {
   );
 }
 
-/** False when the user closed the browser. The code that comes back by link is useless without the verifier. */
+/** False when the user gave up. The code that comes back by link is useless without the verifier. */
 export function signInWith(provider: SocialProvider): Promise<boolean> {
   return withSessions(async (sessions) => {
     const { signInBrowser } = services();
@@ -65,6 +65,7 @@ export function signInWith(provider: SocialProvider): Promise<boolean> {
     if (returned === null) return false;
     const { searchParams } = new URL(returned);
     const [code, error] = [searchParams.get('code'), searchParams.get('error')];
+    if (error === 'cancelled') return false;
     if (!code) throw new Refusal(error === 'email_unverified' ? error : 'social_failed');
     await sessions.signIn(await sessions.call('finishSocialSignIn', { body: { code, verifier } }));
     return true;

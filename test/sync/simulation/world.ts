@@ -18,6 +18,8 @@ export interface Device {
   name: string;
   user: TestUser;
   phone: Phone;
+  /** Requests get through and replies do not, so that the same writes are sent again and again. */
+  deaf?: boolean;
 }
 
 export interface Entry {
@@ -71,9 +73,9 @@ export class World {
       { name: 'tablet', user: owner.user, phone: await Phone.signedIn(server, owner.user.email) },
       { name: 'member', ...member },
     ];
-    for (const { phone } of world.devices) {
-      await phone.sync();
-      world.tap(phone);
+    for (const device of world.devices) {
+      await device.phone.sync();
+      world.tap(device);
     }
     return world;
   }
@@ -86,11 +88,13 @@ export class World {
     return `mark ${this.intents.length}`;
   }
 
-  private tap({ line }: Phone) {
+  private tap(device: Device) {
+    const { line } = device.phone;
     // The lanes run side by side, so each kind of request draws from its own numbers, whichever asks first.
     const base = this.random.between(0, 1e9);
     const randoms = new Map();
     line.faultFor = (name) => {
+      if (device.deaf) return 'lostReply';
       if (!randoms.has(name)) randoms.set(name, seededRandom(base + Buffer.from(name).readUInt16BE()));
       const random = randoms.get(name);
       return random.chance(FAULT_RATE) ? this.pick(FAULTS, random) : undefined;

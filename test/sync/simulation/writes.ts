@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal, type EntryKind, type PhotoTarget } from '@odomark/core';
+import { ENTRY_KINDS, Refusal, type EntryKind, type PhotoTarget } from '@odomark/core';
 import { ApiError } from '../../../frontend/src/api/apiError';
 import { discardHeld, retryHeld } from '../../../frontend/src/sync/actions/attention';
 import { deleteEntry, saveEntry, saveRoute } from '../../../frontend/src/sync/actions/entries';
@@ -44,13 +44,12 @@ async function ask(world: World, intent: Intent, action: (engine: Engine) => Pro
   world.diary[line] += `: ${intent.outcome}`;
 }
 
-/** One of the few oldest that this phone shows, so that devices often meet on the same entry. */
-async function pickShown(world: World, { phone }: Device, kinds?: EntryKind[]) {
+/** Mostly one of the oldest that this phone shows, where devices meet, or the newest, which may be unsent. */
+async function pickShown(world: World, { phone, user }: Device, kinds?: EntryKind[]) {
+  kinds ??= ENTRY_KINDS.filter((kind) => kind !== 'vehicles' || user === world.owner);
   await phone.run(({ view }) => view.load());
-  const shown = world.entries.filter(
-    ({ kind, id }) => (kinds?.includes(kind) ?? true) && phone.view.row(kind, id),
-  );
-  return world.pick(world.random.chance(0.6) ? shown.slice(0, 4) : shown);
+  const shown = world.entries.filter(({ kind, id }) => kinds.includes(kind) && phone.view.row(kind, id));
+  return world.pick(world.pick([shown.slice(0, 2), shown.slice(-1), shown]));
 }
 
 export async function create(world: World, device: Device) {

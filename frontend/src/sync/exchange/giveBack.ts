@@ -71,17 +71,18 @@ export async function giveBack({ cache, queue }: Parts, changes: readonly Change
  */
 export function vanished(
   { cache, view }: Parts,
-  acknowledged: readonly QueueItem[],
+  answered: readonly QueueItem[],
   changes: readonly Change[],
 ): QueueItem[] {
-  const pulled = new Set(changes.map(({ id }) => id));
+  const explained = new Set(changes.map(({ id }) => id));
+  for (const { method, entryId } of answered) if (method === 'DELETE') explained.add(entryId);
   const vehicleIds = readableVehicleIds(cache.account);
   const items: QueueItem[] = [];
-  for (const item of acknowledged) {
+  for (const item of answered) {
     const id = item.entryId;
-    if (!isEntryItem(item) || item.method !== 'PUT' || item.restores) continue;
+    if (!isEntryItem(item) || item.method !== 'PUT' || !item.sent || item.restores) continue;
     const known = item.kind === 'vehicles' ? vehicleIds : cache.shards[item.kind].rows;
-    if (known.has(id) || pulled.has(id) || view.isDeletedHere(id)) continue;
+    if (known.has(id) || explained.has(id) || view.isDeletedHere(id)) continue;
     if (isRecordKind(item.kind) && !vehicleIds.has(parentOf(item) ?? '')) continue;
     if (item.kind === 'vehicles') vehicleIds.add(id);
     items.push({ ...item, sent: undefined, restores: true });

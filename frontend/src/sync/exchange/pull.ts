@@ -1,20 +1,22 @@
 import type { Change } from '@odomark/core';
 import type { Parts } from '../parts';
-import { isEntryItem, type QueueItem } from '../queue/item';
+import { isEntryItem, parentOf, type QueueItem } from '../queue/item';
+import { readableVehicleIds } from '../storage/cache';
 import { giveBack, vanished } from './giveBack';
 
 /** One pass through the change feed. Pages gather in memory and land together, so screens never show half of it. */
 export class Pull {
   private readonly from: string | null;
-  /** Acknowledged before this pull began, so it brings their results. */
-  private readonly covered: QueueItem[];
+  /** The writes that were answered before this pull began, so that it shows what came of them. */
+  private readonly answered: QueueItem[];
   private cursor: string | null;
   private pages: Change[][] = [];
   private reset = false;
 
   constructor(private readonly parts: Parts) {
+    const { sent, held } = parts.queue.index;
     this.from = this.cursor = parts.cache.cursor;
-    this.covered = [...parts.queue.index.sent.values()];
+    this.answered = [...sent.values(), ...[...held.values()].map(({ item }) => item)];
   }
 
   /** Fetches a page, and returns whether it was the last. After a failure it carries on where it was. */
@@ -42,24 +44,29 @@ export class Pull {
     const { cache, queue, view, photoFiles } = this.parts;
     const whole = this.reset || this.from === null;
     const hasNews = whole || changes.length > 0;
-    if (hasNews) await view.load();
+    if (hasNews || this.answered.length > 0) await view.load();
     if (cache.damaged && !whole) return;
 
     if (this.reset) await giveBack(this.parts, changes);
     cache.apply(changes, cursor, whole);
     if (hasNews) view.rebuild();
     await cache.save();
-    const acknowledged = (): QueueItem[] => this.covered.filter(({ id }) => queue.get(id)?.sent);
-    await queue.put(vanished(this.parts, acknowledged(), changes));
-    await queue.remove([...acknowledged(), ...this.createdAfterAll()]);
+
+    await queue.put(vanished(this.parts, this.stillAnswered(), changes));
+    await queue.remove(this.stillAnswered().filter(({ sent }) => sent));
+    await queue.remove(this.stillAnswered().filter((item) => this.cameTrueAnyway(item)));
     await photoFiles.sweep();
   }
 
-  /** A creation whose reply was lost can be refused when it is repeated, though the server has the entry. */
-  private createdAfterAll(): QueueItem[] {
-    const { queue, view } = this.parts;
-    return [...queue.index.held.values()]
-      .map(({ item }) => item)
-      .filter((item) => item.method === 'PUT' && isEntryItem(item) && view.row(item.kind, item.entryId));
+  private stillAnswered(): QueueItem[] {
+    return this.answered.filter((item) => this.parts.queue.get(item.id) === item);
+  }
+
+  /** A refused creation whose entry is there, as after a lost reply, or a refused deletion whose entry is not. */
+  private cameTrueAnyway(item: QueueItem): boolean {
+    const { cache, view } = this.parts;
+    if (!isEntryItem(item) || item.method === 'PATCH') return false;
+    if (view.row(item.kind, item.entryId)) return item.method === 'PUT';
+    return item.method === 'DELETE' && readableVehicleIds(cache.account).has(parentOf(item) ?? '');
   }
 }
