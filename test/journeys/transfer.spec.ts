@@ -105,6 +105,31 @@ Oil change,2025-03-15 09:00,10700,1,89.90`;
   ]);
 });
 
+test('a fill-up that is left out marks the next, which was logged in Odomark', async ({
+  user,
+  openPhone,
+}) => {
+  const car = await seedVehicle(user);
+  const { id } = await seedExpense(user, car.id, {
+    category: 'fuel',
+    date: '2025-03-20',
+    odometerKm: 11_000,
+    quantity: 35,
+    quantityUnit: 'L',
+    fullTank: true,
+  });
+  const phone = await openPhone(user);
+  await phone.open('Import');
+
+  await pickFile(
+    phone.page,
+    'old.csv',
+    'Date,Odometer,Litres,Total\n2025-03-01,10000,40,70\n2025-03-10,10500,35,0',
+  );
+  await button(phone.page, 'Import 1 entry').click();
+  await expect.poll(async () => (await user.call('getExpense', { params: { id } })).missedFill).toBe(true);
+});
+
 test('a spreadsheet is mapped by hand and its questions answered, offline', async ({ user, openPhone }) => {
   const car = await seedVehicle(user);
   const phone = await openPhone(user);

@@ -68,11 +68,15 @@ function markOf(
   return marks.verdict(field, 'file', 'stated', 'sense') ?? bySense;
 }
 
-function spread(values: number[]): number {
-  return Math.log(values.reduce((a, b) => Math.max(a, b)) / values.reduce((a, b) => Math.min(a, b)));
+/** How much values change from one row to the next, whatever their size. */
+function restlessness(values: number[]): number {
+  return values.reduce(
+    (sum, value, index) => sum + Math.abs(Math.log(value / (values[index - 1] ?? value))),
+    0,
+  );
 }
 
-/** A column headed only "Price" holds totals if it follows the quantity, and unit prices if it has a pump's decimals. */
+/** A column headed only "Price" holds totals if it follows the quantity, and unit prices if it holds steady. */
 function priceKind(drafts: Draft[], marks: Habits['decimalMarks']): Habits['price'] {
   const valueOf = (draft: Draft, field: NumberField): string | undefined => {
     const number = splitNumber(draft[field] ?? '');
@@ -82,13 +86,18 @@ function priceKind(drafts: Draft[], marks: Habits['decimalMarks']): Habits['pric
   };
   const fills = drafts
     .filter((draft) => draft.facts.amountMayBeUnitPrice)
-    .map((draft) => ({ price: valueOf(draft, 'amount') ?? '', quantity: Number(valueOf(draft, 'quantity')) }))
-    .filter(({ price, quantity }) => Number(price) > 0 && quantity > 0);
+    .map((draft) => ({
+      price: Number(valueOf(draft, 'amount')),
+      quantity: Number(valueOf(draft, 'quantity')),
+    }))
+    .filter(({ price, quantity }) => price > 0 && quantity > 0);
   if (fills.length < 3) return undefined;
-  const prices = fills.map(({ price }) => Number(price));
-  const perUnit = fills.map(({ price, quantity }) => Number(price) / quantity);
-  if (spread(perUnit) * 2 < spread(prices)) return 'total';
-  return fills.every(({ price }) => /^\d\.\d\d9$/.test(price)) ? 'perUnit' : undefined;
+  const asUnitPrice = restlessness(fills.map(({ price }) => price));
+  const asTotal = restlessness(fills.map(({ price, quantity }) => price / quantity));
+  if (asTotal * 2 < asUnitPrice) return 'total';
+  // Totals hold steady too for someone who always pays the same, but those are round, and larger.
+  const likePumpPrices = fills.filter(({ price, quantity }) => price % 1 !== 0 && price < quantity);
+  return asUnitPrice * 2 < asTotal && likePumpPrices.length > fills.length * 0.8 ? 'perUnit' : undefined;
 }
 
 export function* habitsOf(drafts: Draft[], layout: Layout): Steps<Habits> {

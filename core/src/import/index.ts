@@ -13,4 +13,4 @@ export {
 } from './sources/source';
 export { finishSteps, type Steps } from './steps';
 export * from './summary';
-export { withoutKnownTracks, type ImportTrack, type TrackPlan } from './tracks';
+export { withoutKnownTracks, withoutShortTracks, type ImportTrack, type TrackPlan } from './tracks';

@@ -3,7 +3,7 @@ import { writeGpx } from '../gpx';
 import { readImportFile } from './file';
 import { fileFaultMessage } from './messages/faults';
 import { finishSteps } from './steps';
-import { withoutKnownTracks } from './tracks';
+import { withoutKnownTracks, withoutShortTracks } from './tracks';
 
 const START = Date.parse('2025-05-04T09:00:00Z');
 const points = Array.from({ length: 11 }, (_, step) => [48 + step / 1000, 11, null, START + step * 10_000]);
@@ -24,6 +24,13 @@ describe('a GPX file', () => {
       tracks: [],
       leftOut: [{ name: 'Renamed', reason: 'duplicate' }],
     });
+  });
+
+  it('sets aside a track that is too short to be saved unasked', () => {
+    expect(withoutShortTracks(read(writeGpx('Lake road', [points]))).tracks).toHaveLength(1);
+    expect(withoutShortTracks(read(writeGpx('Yard', [points.slice(0, 3)]))).leftOut).toEqual([
+      { name: 'Yard', reason: 'shortTrack' },
+    ]);
   });
 
   it('is refused with a cause when it has no track', async () => {

@@ -1,6 +1,6 @@
 import { readGpxInSteps, type GpxRoute } from '../gpx';
 import type { RouteFigures } from '../model';
-import { routeFigures } from '../track';
+import { isShortRoute, routeFigures } from '../track';
 import type { RowFault } from './messages/faults';
 import { stage, type Steps } from './steps';
 
@@ -32,6 +32,24 @@ export function* readTracks(text: string): Steps<TrackPlan> {
   return { tracks, leftOut };
 }
 
+function sifted(
+  read: TrackPlan,
+  reasonAgainst: (track: ImportTrack) => RowFault['reason'] | null,
+): TrackPlan {
+  const plan: TrackPlan = { tracks: [], leftOut: [...read.leftOut] };
+  for (const track of read.tracks) {
+    const reason = reasonAgainst(track);
+    if (reason) plan.leftOut.push({ name: track.name, reason });
+    else plan.tracks.push(track);
+  }
+  return plan;
+}
+
+/** A logger makes a scrap of a track each time it is switched on. */
+export function withoutShortTracks(read: TrackPlan): TrackPlan {
+  return sifted(read, ({ figures }) => (isShortRoute(figures) ? 'shortTrack' : null));
+}
+
 type Span = Pick<RouteFigures, 'startedAt' | 'endedAt'>;
 
 // To the second, since many apps drop the fractions when they save a track.
@@ -42,12 +60,9 @@ function spanKey({ startedAt, endedAt }: Span): string {
 /** Nobody makes two drives at once, so a track with the times of another is that drive again. */
 export function withoutKnownTracks(read: TrackPlan, existing: readonly Span[]): TrackPlan {
   const known = new Set(existing.map(spanKey));
-  const plan: TrackPlan = { tracks: [], leftOut: [...read.leftOut] };
-  for (const track of read.tracks) {
-    const key = spanKey(track.figures);
-    if (known.has(key)) plan.leftOut.push({ name: track.name, reason: 'duplicate' });
-    else plan.tracks.push(track);
-    known.add(key);
-  }
-  return plan;
+  return sifted(read, ({ figures }) => {
+    if (known.has(spanKey(figures))) return 'duplicate';
+    known.add(spanKey(figures));
+    return null;
+  });
 }

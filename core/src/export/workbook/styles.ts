@@ -2,22 +2,25 @@ import type { FigureFormat } from '../cells';
 
 export const SPREADSHEET_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 
-export type StyleName = FigureFormat | 'text' | 'guardedText' | 'heading';
+export type StyleName = FigureFormat | 'text' | 'guardedText' | 'heading' | 'figureHeading';
 
 function figure(formatId: number): string {
-  return `<xf numFmtId="${formatId}" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment vertical="top"/></xf>`;
+  return `<xf numFmtId="${formatId}" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment horizontal="right" indent="2" vertical="top"/></xf>`;
 }
 
-function text(attributes: string): string {
-  return `<xf numFmtId="0" ${attributes} borderId="0" xfId="0" applyAlignment="1"><alignment horizontal="left" vertical="top" wrapText="1" indent="1"/></xf>`;
+function text(attributes: string, alignment: string = 'horizontal="left" indent="1"'): string {
+  return `<xf numFmtId="0" ${attributes} borderId="0" xfId="0" applyAlignment="1"><alignment ${alignment} vertical="top" wrapText="1"/></xf>`;
 }
+
+const HEADING_LOOK = 'fontId="1" fillId="2" applyFont="1" applyFill="1"';
 
 // Formats below 164 are built in, and so follow the reader's own locale.
 const STYLES: Record<StyleName, string> = {
   text: text('fontId="0" fillId="0"'),
   // The prefix keeps text that looks like a formula as text when its cell is edited.
   guardedText: text('fontId="0" fillId="0" quotePrefix="1"'),
-  heading: text('fontId="1" fillId="2" applyFont="1" applyFill="1"'),
+  heading: text(HEADING_LOOK),
+  figureHeading: text(HEADING_LOOK, 'horizontal="right" indent="2"'),
   day: figure(14),
   moment: figure(22),
   duration: figure(46),

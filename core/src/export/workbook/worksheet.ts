@@ -3,7 +3,7 @@ import { FORMULA_LIKE, type Cell, type Sheet } from '../cells';
 import { SPREADSHEET_NAMESPACE, STYLE_INDEXES, type StyleName } from './styles';
 
 // Widths are in characters. The padding leaves room for the indent and the filter's button.
-const COLUMN_PADDING = 6;
+const COLUMN_PADDING = 7;
 const WIDEST_COLUMN = 50;
 
 /** No sheet has more than 26 columns. */
@@ -23,29 +23,38 @@ function cellXml(cell: Cell, at: string): string {
   return `<c r="${at}" s="${STYLE_INDEXES[cell.format]}"><v>${cell.value}</v></c>`;
 }
 
+/** A date is about as long as its plain form. A number shows its grouping and a few decimals. */
+function shownLength(cell: Cell = null): number {
+  if (cell === null || typeof cell === 'string') return cell?.length ?? 0;
+  return Number.isNaN(Number(cell.plain)) ? cell.plain.length : cell.value.toFixed(4).length;
+}
+
 function columnXml(heading: string, column: number, rows: Cell[][]): string {
-  let longest = heading.length;
-  for (const row of rows) {
-    const cell = row[column];
-    if (cell) longest = Math.max(longest, (typeof cell === 'string' ? cell : cell.plain).length);
-  }
+  const longest = rows.reduce((most, row) => Math.max(most, shownLength(row[column])), heading.length);
   const width = Math.min(longest + COLUMN_PADDING, WIDEST_COLUMN);
   return `<col min="${column + 1}" max="${column + 1}" width="${width}" customWidth="1"/>`;
 }
 
+function headingXml(heading: string, column: number, rows: Cell[][]): string {
+  const headsFigures = rows.some((row) => row[column] && typeof row[column] !== 'string');
+  return textXml(heading, address(column, 0), headsFigures ? 'figureHeading' : 'heading');
+}
+
 export function worksheetXml({ headings, rows }: Sheet): string {
   const lines = [
-    headings.map((heading, column) => textXml(heading, address(column, 0), 'heading')).join(''),
+    headings.map((heading, column) => headingXml(heading, column, rows)).join(''),
     ...rows.map((cells, index) =>
       cells.map((cell, column) => cellXml(cell, address(column, index + 1))).join(''),
     ),
   ];
+  const area = `A1:${address(headings.length - 1, rows.length)}`;
   return `<worksheet xmlns="${SPREADSHEET_NAMESPACE}">
 <sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
+<dimension ref="${area}"/>
 <sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
 <cols>${headings.map((heading, column) => columnXml(heading, column, rows)).join('')}</cols>
 <sheetData>${lines.map((cells, index) => `<row r="${index + 1}">${cells}</row>`).join('')}</sheetData>
-<autoFilter ref="A1:${address(headings.length - 1, rows.length)}"/>
+<autoFilter ref="${area}"/>
 <pageSetup orientation="landscape" fitToHeight="0"/>
 </worksheet>`;
 }

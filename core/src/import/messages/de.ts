@@ -30,6 +30,7 @@ export const de: ImportMessages = {
     notARecord: 'Das ist weder Tankfüllung noch Ausgabe oder Wartung.',
     unknownColumns:
       'Die Spalten der Tabelle wurden verschoben oder umbenannt. Importiere die Datei so, wie die App sie exportiert hat.',
+    shortTrack: 'Sie ist kürzer als 100 m oder 30 Sekunden.',
     extraCells:
       'Die Zeile hat mehr Zellen als die Tabelle Spalten. Setze Werte mit dem Trennzeichen in Anführungszeichen.',
   },

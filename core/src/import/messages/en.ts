@@ -28,6 +28,7 @@ export const en = {
     totals: 'It sums up other rows.',
     notARecord: 'It is neither a fill-up, a cost nor a service.',
     unknownColumns: 'Its table’s columns were moved or renamed. Import the file as the app exported it.',
+    shortTrack: 'It is shorter than 100 m or 30 seconds.',
     extraCells:
       'It has more cells than the table has columns. Put quotes around values that hold the separator.',
   },

@@ -30,6 +30,7 @@ export const fr: ImportMessages = {
     notARecord: 'Ce n’est ni un plein, ni une dépense, ni un entretien.',
     unknownColumns:
       'Les colonnes de son tableau ont été déplacées ou renommées. Importez le fichier tel que l’app l’a exporté.',
+    shortTrack: 'Il fait moins de 100 m ou de 30 secondes.',
     extraCells:
       'Il y a plus de cellules que de colonnes. Mettez entre guillemets les valeurs qui contiennent le séparateur.',
   },

@@ -57,6 +57,17 @@ Work,03/03/2025,14`);
     expect(reasons(plan)).toEqual(['12 notARecord']);
   });
 
+  it('reads a log that was saved alone, asks for its second tank’s unit, and takes Full = 2 as partial', () => {
+    const plan = planOf(
+      'Data,Odo (km),kg,Full,Price (optional),TankNumber\n2025-01-05,900,12,1,18,1\n2025-01-06,950,9,2,16,2',
+    );
+    expect(asked(plan)).toEqual(['quantityUnit', 'currency']);
+    expect(added('expenses', plan)).toMatchObject([
+      { quantityUnit: 'kg', fullTank: true },
+      { quantityUnit: 'L', fullTank: false },
+    ]);
+  });
+
   it('takes electricity as charging', () => {
     const plan = planOf(
       `## Log\nData,Odo (km),Fuel (litres),Full,Price (optional),FuelType\n2025-01-05,900,41,1,12.3,601`,

@@ -4,7 +4,7 @@ import { readFlag } from '../cells/flags';
 import { costTopicIn, expense, work, type Topic } from '../cells/topics';
 import { quantityUnitIn } from '../cells/units';
 import type { Row } from '../csv/rows';
-import { sectionsOf } from '../csv/sections';
+import { sectionsOf, type Section } from '../csv/sections';
 import { findTable, leftOutTable, type Layout, type Table } from './source';
 
 const DISTANCE_UNITS: DistanceUnit[] = ['km', 'mi'];
@@ -55,10 +55,16 @@ function logTable(rows: Row[], setting: Setting): Table | undefined {
     columns,
     holds: 'fills',
     distanceUnit: DISTANCE_UNITS[parseInt(setting('distunit'))],
-    translate: (_named, cells) => {
+    translate: ({ full = '' }, cells) => {
       const isSecondTank = parseInt(table.cell(cells, 'tanknumber')) === 2;
       const fuel = FUELS[Math.floor(parseInt(table.cell(cells, 'fueltype')) / 100)];
-      return { fuel, tank: isSecondTank ? '2' : '1', unit: isSecondTank ? secondTankUnit : firstTankUnit };
+      // Besides 0 and 1, Full can be 2, which is no full tank to measure from.
+      return {
+        fuel,
+        full: parseInt(full) === 2 ? 'no' : full,
+        tank: isSecondTank ? '2' : '1',
+        unit: isSecondTank ? secondTankUnit : firstTankUnit,
+      };
     },
   };
 }
@@ -93,8 +99,15 @@ function costsTable(rows: Row[], categories: Map<number, string>): Table | undef
   };
 }
 
+/** One table can be saved alone, without its marker. */
+function fuelioSections(rows: Row[]): Section[] {
+  const marked = sectionsOf(rows, /^##/);
+  if (marked.length > 0) return marked;
+  return [{ name: findTable(rows, ['TankNumber']) ? 'log' : 'costs', rows }];
+}
+
 export function fuelio(rows: Row[]): Layout | undefined {
-  const sections = sectionsOf(rows, /^##/);
+  const sections = fuelioSections(rows);
   const rowsOf = (name: string): Row[] => sections.find((section) => section.name === name)?.rows ?? [];
   const vehicle = findTable(rowsOf('vehicle'), ['DistUnit']);
   const setting: Setting = (name) => vehicle?.cell(vehicle.rows[0]?.cells ?? [], name) ?? '';

@@ -1,6 +1,6 @@
 import { looksLikeDate, splitDate } from '../cells/dates';
 import { readFlag } from '../cells/flags';
-import { splitNumber } from '../cells/numbers';
+import { isBlank, splitNumber } from '../cells/numbers';
 import { wordsOf } from '../cells/words';
 import type { Row } from '../csv/rows';
 import type { ImportColumns, ImportField } from './source';
@@ -20,6 +20,7 @@ function mostly(test: (value: string) => unknown): Fits {
 
 const areDates = mostly(splitDate);
 const areNumbers = mostly((value) => /^\W{0,3}\d/.test(value) && splitNumber(value));
+const areAmounts = mostly((value) => isBlank(value) || splitNumber(value));
 const areFlags = mostly((value) => readFlag(value) !== undefined);
 
 /** No tank goes this far, so a column that does holds readings and not the distances between fills. */
@@ -48,7 +49,7 @@ const RULES: [field: ImportField | null, heading: RegExp, fits?: Fits][] = [
   ['category', /[ck]ategor|kostenart|rubrique/],
   ['category', /^(expense |cost |entry |record |service )?(type|typ|art|kind|nature)( of| de| der|$)/],
   ['amount', /total|gesamt|montant|betrag/],
-  ['amount', TOTAL],
+  ['amount', TOTAL, areAmounts],
   ['amount', /amount|^(€|£|eur|euros?|usd|gbp|chf|sum|value)$/],
   ['unitPrice', PRICE],
   ['place', /station|tankstelle|garage|workshop|werkstatt|atelier|vendor|shop|enseigne/],

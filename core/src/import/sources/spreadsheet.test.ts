@@ -124,6 +124,13 @@ describe('what a file leaves open', () => {
     ).toBe('17.00');
   });
 
+  it('takes a small, steady price for a unit price, and the odometer’s unit from the trips', () => {
+    const plan = planOf(
+      'date,odometer,miles,gallons,price\n2025-01-01,9000,300,12,3.15\n2025-01-08,9200,200,8,3.1\n2025-01-19,9550,350,14,3.22',
+    );
+    expect(added('expenses', plan)[0]).toMatchObject({ amount: '37.80', odometerKm: 14484.096 });
+  });
+
   it('asks which currency a dollar sign is', () => {
     expect(asked(planOf('Date,Cost\n2025-01-01,$5.50'))).toEqual(['currency']);
   });

@@ -1,4 +1,6 @@
+import type { DistanceUnit } from '../../model';
 import { looksLikeDate } from '../cells/dates';
+import { distanceUnitIn } from '../cells/units';
 import type { Row } from '../csv/rows';
 import { guessColumns } from './guessColumns';
 import { HEADER_SEARCH_ROWS, type Layout } from './source';
@@ -27,6 +29,12 @@ function headerIndex(top: Row[]): number | undefined {
   return above && filledCells(above).length > 1 && !hasFigure(above) ? firstEntry - 1 : -1;
 }
 
+/** An odometer counts in the same unit as the trips and the economy beside it. */
+function agreedDistanceUnit(header: string[]): DistanceUnit | undefined {
+  const [unit, other] = new Set(header.map((heading) => distanceUnitIn(heading)).filter(Boolean));
+  return other ? undefined : unit;
+}
+
 /** Any table with dates in it. Its columns are a guess, which the user sees and can change. */
 export function spreadsheet(allRows: Row[]): Layout | undefined {
   const index = headerIndex(allRows.slice(0, HEADER_SEARCH_ROWS));
@@ -37,6 +45,14 @@ export function spreadsheet(allRows: Row[]): Layout | undefined {
     allRows[index]?.cells ?? Array<string>(Math.max(...sample.map(({ cells }) => cells.length))).fill('');
   return {
     source: 'spreadsheet',
-    tables: [{ header, rows, columns: guessColumns(header, sample), holds: 'anything' }],
+    tables: [
+      {
+        header,
+        rows,
+        columns: guessColumns(header, sample),
+        holds: 'anything',
+        distanceUnit: agreedDistanceUnit(header),
+      },
+    ],
   };
 }

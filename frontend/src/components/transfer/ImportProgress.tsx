@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
+import { space } from '../../theme';
 import { EmptyState, ProgressBar, Screen } from '../ui';
 
 interface ImportProgressProps {
@@ -13,8 +15,12 @@ export function ImportProgress({ task, share }: ImportProgressProps): ReactEleme
   return (
     <Screen back title={t('transfer.import.title')}>
       <EmptyState icon="hourglass-outline" title={title} message={t('transfer.import.keepOpen')}>
-        <ProgressBar label={title} value={share} />
+        <View style={styles.bar}>
+          <ProgressBar label={title} value={share} />
+        </View>
       </EmptyState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ bar: { alignSelf: 'stretch', margin: space.lg } });

@@ -4,6 +4,7 @@ import { useFormat } from '../../format';
 import { useT } from '../../i18n';
 import { CATEGORY_LOOKS } from '../../theme';
 import { Row } from '../ui';
+import { detailLine } from './detailLine';
 import { CONTENT_ICONS } from './options';
 
 interface SampleEntryProps {
@@ -35,7 +36,7 @@ export function SampleEntry({ entry: { kind, fields } }: SampleEntryProps): Reac
         icon={CONTENT_ICONS.maintenance}
         label={t(`common.maintenanceType.${type}`)}
         value={value}
-        hint={details.join(' · ')}
+        hint={detailLine(details)}
       />
     );
   }
@@ -47,7 +48,7 @@ export function SampleEntry({ entry: { kind, fields } }: SampleEntryProps): Reac
       {...CATEGORY_LOOKS[category]}
       label={t(`common.expenseCategory.${category}`)}
       value={format.money(amount, currency)}
-      hint={details.join(' · ')}
+      hint={detailLine(details)}
     />
   );
 }

@@ -39,6 +39,7 @@ export function TablePreview({ layout, flow, fileName, vehicleId }: TablePreview
   const leftOut = useMemo(() => faultsFirst(plan?.leftOut), [plan]);
   const count = plan?.entries.length ?? 0;
   const obstacle = missing ?? obstacleIn(plan);
+  const leftOutNote = leftOut.length > 0 ? t('transfer.leftOut.rows', { count: leftOut.length }) : undefined;
 
   function save(final: TableOrder): Promise<void> {
     return flow.save(async (onProgress) => {
@@ -56,7 +57,7 @@ export function TablePreview({ layout, flow, fileName, vehicleId }: TablePreview
             ? t('transfer.import.submit', { what: t('transfer.count.entries', { count }) })
             : t('transfer.import.title')
         }
-        note={obstacle && t(`transfer.import.blocked.${obstacle}`)}
+        note={obstacle ? t(`transfer.import.blocked.${obstacle}`) : leftOutNote}
         busy={share !== null}
         disabled={count === 0 || share !== null}
         onPress={() => order && save(order)}

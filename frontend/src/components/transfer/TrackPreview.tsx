@@ -1,29 +1,18 @@
-import {
-  LIMITS,
-  localDay,
-  rowFaultMessage,
-  withoutKnownTracks,
-  type ImportTrack,
-  type TrackPlan,
-} from '@odomark/core';
-import { useMemo, type ReactElement } from 'react';
-import { useFormat } from '../../format';
+import { rowFaultMessage, withoutKnownTracks, withoutShortTracks, type TrackPlan } from '@odomark/core';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useLanguage, useT } from '../../i18n';
 import { useLoaded, useRoutes } from '../../store/entries';
 import { importTracks } from '../../store/imports';
-import { FormSection } from '../form';
-import { Banner, Row, RowGroup, SkeletonList } from '../ui';
+import { SwitchRow } from '../form/SwitchRow';
+import { SkeletonList } from '../ui';
+import { FoundTracks, trackTitle } from './FoundTracks';
 import { MainAction } from './MainAction';
-import { CONTENT_ICONS } from './options';
 import { PreviewFrame, type PreviewProps } from './PreviewFrame';
 import { TargetVehicle, useTargetVehicle } from './TargetVehicle';
 
 interface TrackPreviewProps extends PreviewProps {
   read: TrackPlan;
 }
-
-const LISTED_TRACKS = 30;
-const HALF_A_CHARACTER = /[\ud800-\udbff]$/;
 
 export function TrackPreview({
   read,
@@ -32,34 +21,20 @@ export function TrackPreview({
   vehicleId: openedFromId,
 }: TrackPreviewProps): ReactElement {
   const t = useT();
-  const format = useFormat();
   const language = useLanguage();
   const target = useTargetVehicle('recordRoute', openedFromId);
   const routes = useRoutes();
   const isLoaded = useLoaded('routes');
-  const { tracks, leftOut } = useMemo(() => withoutKnownTracks(read, routes), [read, routes]);
+  const [keepsShort, setKeepsShort] = useState(false);
+  const longer = useMemo(() => withoutShortTracks(read), [read]);
+  const wanted = keepsShort ? read : longer;
+  const { tracks, leftOut } = useMemo(() => withoutKnownTracks(wanted, routes), [wanted, routes]);
   const count = isLoaded ? tracks.length : 0;
-
-  function titleOf({ name, figures }: ImportTrack): string {
-    const day = format.day(localDay(Date.parse(figures.startedAt)));
-    return (
-      name?.slice(0, LIMITS.nameLength).replace(HALF_A_CHARACTER, '') ||
-      t('transfer.import.untitledRoute', { day })
-    );
-  }
-
-  function detailsOf({ figures: { startedAt, distanceM, movingDurationS } }: ImportTrack): string {
-    return [
-      format.dateTime(startedAt),
-      format.distance(distanceM).text,
-      format.duration(movingDurationS),
-    ].join(' · ');
-  }
 
   function save(): Promise<void> {
     const vehicleId = target.vehicle?.id ?? null;
     return flow.save(async (onProgress) => {
-      const added = await importTracks(read, vehicleId, titleOf, onProgress);
+      const added = await importTracks(wanted, vehicleId, trackTitle, onProgress);
       return { contents: 'routes', count: added.length, vehicleId };
     });
   }
@@ -90,26 +65,11 @@ export function TrackPreview({
       footer={footer}
     >
       <TargetVehicle {...target} optional />
-      {!isLoaded && <SkeletonList count={2} />}
-      {count > 0 && (
-        <FormSection title={t('transfer.preview.title')}>
-          <RowGroup>
-            {tracks.slice(0, LISTED_TRACKS).map((track, index) => (
-              <Row
-                key={index}
-                icon={CONTENT_ICONS.routes}
-                tone="blue"
-                label={titleOf(track)}
-                hint={detailsOf(track)}
-              />
-            ))}
-            {count > LISTED_TRACKS && (
-              <Row label={`+ ${t('transfer.count.routes', { count: count - LISTED_TRACKS })}`} />
-            )}
-          </RowGroup>
-          <Banner tone="brand" icon="lock-closed" message={t('transfer.import.doneRoutes')} />
-        </FormSection>
+      {longer.tracks.length < read.tracks.length && (
+        <SwitchRow label={t('transfer.import.keepShort')} value={keepsShort} onChange={setKeepsShort} />
       )}
+      {!isLoaded && <SkeletonList count={2} />}
+      {count > 0 && <FoundTracks tracks={tracks} />}
     </PreviewFrame>
   );
 }

@@ -73,6 +73,7 @@ export const transfer: Translation<typeof english> = {
       gpx: 'GPS-Aufzeichnungen',
     },
     into: 'Importieren in',
+    keepShort: 'Sehr kurze Strecken übernehmen',
     noVehicle: 'Kein Fahrzeug',
     needsVehicle: 'Einträge gehören zu einem Fahrzeug, und du hast keines, dem du welche hinzufügen kannst.',
     addVehicle: 'Fahrzeug anlegen',
@@ -158,6 +159,8 @@ export const transfer: Translation<typeof english> = {
   leftOut: {
     title: 'Ausgelassen ({{total, number}})',
     line: 'Zeile {{line}}',
+    rows_one: '{{count, number}} Zeile wird ausgelassen, siehe unten.',
+    rows_other: '{{count, number}} Zeilen werden ausgelassen, siehe unten.',
     unnamedTrack: 'Strecke ohne Namen',
   },
 };

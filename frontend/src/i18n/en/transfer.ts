@@ -67,6 +67,7 @@ export const transfer = {
       gpx: 'GPS tracks',
     },
     into: 'Import into',
+    keepShort: 'Include very short tracks',
     noVehicle: 'No vehicle',
     needsVehicle: 'Records belong to a vehicle, and you have none that you can add them to.',
     addVehicle: 'Add a vehicle',
@@ -152,6 +153,8 @@ export const transfer = {
   leftOut: {
     title: 'Left out ({{total, number}})',
     line: 'Line {{line}}',
+    rows_one: '{{count, number}} row is left out, as listed at the end.',
+    rows_other: '{{count, number}} rows are left out, as listed at the end.',
     unnamedTrack: 'Track with no name',
   },
 } as const;

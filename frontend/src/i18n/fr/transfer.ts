@@ -77,6 +77,7 @@ export const transfer: Translation<typeof english> = {
       gpx: 'Tracés GPS',
     },
     into: 'Importer dans',
+    keepShort: 'Inclure les tracés très courts',
     noVehicle: 'Aucun véhicule',
     needsVehicle: 'Un carnet appartient à un véhicule, et vous n’en avez aucun à compléter.',
     addVehicle: 'Ajouter un véhicule',
@@ -162,6 +163,8 @@ export const transfer: Translation<typeof english> = {
   leftOut: {
     title: 'Non repris ({{total, number}})',
     line: 'Ligne {{line}}',
+    rows_one: '{{count, number}} ligne non reprise : voir en bas de page.',
+    rows_other: '{{count, number}} lignes non reprises : voir en bas de page.',
     unnamedTrack: 'Tracé sans nom',
   },
 };
