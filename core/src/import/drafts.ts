@@ -87,8 +87,9 @@ function topicOf(named: NamedCells, holds: Table['holds'], fuel: Fuel | undefine
 
 function shapeFault({ cells }: Row, named: NamedCells, widest: number): RowFault | undefined {
   if (cells.slice(widest).some(Boolean)) return { reason: 'extraCells' };
-  const isTotals = !/^\d/.test(named.date ?? '') && cells.some((cell) => TOTALS.test(wordsOf(cell)));
-  return isTotals && !splitDate(named.date ?? '') ? { reason: 'totals' } : undefined;
+  // Only a row's first word counts, since Total is also a filling station.
+  const isTotals = TOTALS.test(wordsOf(cells.find(Boolean) ?? '')) && !splitDate(named.date ?? '');
+  return isTotals ? { reason: 'totals' } : undefined;
 }
 
 function drafter(table: Table, isSpreadsheet: boolean): (row: Row) => Draft | undefined {

@@ -23,9 +23,18 @@ const areNumbers = mostly((value) => /^\W{0,3}\d/.test(value) && splitNumber(val
 const areAmounts = mostly((value) => isBlank(value) || splitNumber(value));
 const areFlags = mostly((value) => readFlag(value) !== undefined);
 
-/** No tank goes this far, so a column that does holds readings and not the distances between fills. */
 const FURTHEST_TRIP = 2000;
-const areReadings = mostly((value) => Number(value.replace(/[.,]\d\d?\D*$|\D/g, '')) > FURTHEST_TRIP);
+
+/** Readings are beyond the range of any tank or, on a new vehicle, grow steeply. Distances between fills do neither. */
+function areReadings(values: string[]): boolean {
+  const wholeOf = (value: string): number => Number(value.replace(/[.,]\d\d?\D*$|\D/g, ''));
+  if (mostly((value) => wholeOf(value) > FURTHEST_TRIP)(values)) return true;
+  const numbers = values.map(wholeOf);
+  const directions = numbers.slice(1).map((number, index) => Math.sign(number - (numbers[index] ?? 0)));
+  return (
+    directions.length > 1 && new Set(directions).size === 1 && Math.max(...numbers) > 4 * Math.min(...numbers)
+  );
+}
 
 /** A column takes the first rule that fits it, and a field takes the column with the earliest rule. */
 const RULES: [field: ImportField | null, heading: RegExp, fits?: Fits][] = [
@@ -98,6 +107,11 @@ export function guessColumns(header: string[], sample: Row[]): ImportColumns {
     columns.amount = columns.unitPrice;
     delete columns.unitPrice;
   }
+  // Beside a cost, a bare "Amount" is how much was bought.
+  const spare = header.findIndex(
+    (heading, column) => headingWords(heading) === 'amount' && column !== columns.amount,
+  );
+  if (spare >= 0) columns.quantity ??= spare;
   const dated = ranks.findIndex((rank, column) => rank < 0 && valuesOf(column).some(looksLikeDate));
   return dated < 0 ? columns : { date: dated, ...columns };
 }

@@ -34,6 +34,14 @@ describe('a plain spreadsheet', () => {
     ]);
   });
 
+  it('knows a new vehicle’s readings, an amount of fuel, and a station called Total', () => {
+    const plan = planOf(
+      'Date,Km,Amount,Cost,Station\n2025-01-01,10,30,50\n,510,32,53,Total\n2025-01-20,990,31,52',
+    );
+    expect(reasons(plan)).toEqual(['3 noDate']);
+    expect(added('expenses', plan)[1]).toMatchObject({ odometerKm: 990, quantity: 31, missedFill: true });
+  });
+
   it('sorts a mixed table into fills, costs and services', () => {
     const plan = planOf(`Datum;Art;Beschreibung;Menge;Kosten
 01.02.2025;Tanken;;38,2;66,00
