@@ -32,8 +32,15 @@ const MOST_DOTS = 30;
 const MOST_SPOKEN = 12;
 const WIDEST_BAR = 36;
 
+/** The share of the width left free on each side, so that the outer dots are whole. */
+const MARGIN = 0.025;
+
 function centreOf(index: number, count: number): number {
-  return (index + 0.5) / count;
+  return MARGIN + ((index + 0.5) / count) * (1 - 2 * MARGIN);
+}
+
+function indexAt(at: number, count: number): number {
+  return Math.max(0, Math.floor(((at - MARGIN) / (1 - 2 * MARGIN)) * count));
 }
 
 /** A chart whose value shows on a tap. It opens on the last point that has one. */
@@ -62,7 +69,7 @@ export function SeriesChart({ shape, title, points }: SeriesChartProps): ReactEl
         marks={points
           .map((point, index) => ({ at: centreOf(index, points.length), label: point.mark }))
           .filter((_, index) => index % markEvery === Math.floor((markEvery - 1) / 2))}
-        onTap={(at) => setTapped(Math.floor(at * points.length))}
+        onTap={(at) => setTapped(indexAt(at, points.length))}
       >
         {(area) => <Shape {...area} values={values} chosen={chosen} />}
       </Plot>

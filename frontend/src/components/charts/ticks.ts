@@ -1,5 +1,5 @@
 const ROUND_STEPS = [1, 2, 5, 10];
-const GAPS = 3;
+const GAPS = 4;
 
 /** Round values, evenly spaced, that enclose a range. */
 export function roundTicks(lowest: number, highest: number, leastStep: number): number[] {
