@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useT } from '../../i18n';
 import { inviteMember } from '../../store/members';
-import { TextField, checkedInput } from '../form';
+import { TextField } from '../form';
 import { SheetSubmit } from '../social/SheetSubmit';
 import { Segmented, Sheet, Text, showFailure, showToast } from '../ui';
 import { RightsFields } from './RightsFields';

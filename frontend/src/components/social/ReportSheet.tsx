@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useT } from '../../i18n';
 import { sendReport, type Report } from '../../store/friends';
-import { SelectField, TextField, checkedInput } from '../form';
+import { SelectField, TextField } from '../form';
 import { Sheet, Text, showToast } from '../ui';
 import { SheetSubmit } from './SheetSubmit';
 
