@@ -7,7 +7,7 @@ const HOME: Position = [45.87, 6.08];
 const WORK: Position = [45.95, 6.16];
 const HOUR_MS = 3_600_000;
 
-/** A kind of drive that someone makes again and again. With no `to`, one in two is a loop. */
+/** A kind of drive that someone makes again and again. Every other country drive is a loop. */
 export interface Habit {
   titles: string[];
   kind: DriveKind;
@@ -119,7 +119,7 @@ export function routesOf(habits: readonly Habit[], vehicleId: string | null): De
       const random = seededRandom(seed);
       const startAt = dayToDate(dayBefore(days), hour).getTime() + Math.round(random.between(0, HOUR_MS));
       const outing = { seed, startAt, kind, from, to, lengthM: lengthKm * random.between(700, 1300) };
-      const fixes = !to && index % 2 === 0 ? generateLoop(outing) : generateDrive(outing);
+      const fixes = kind === 'country' && index % 2 === 0 ? generateLoop(outing) : generateDrive(outing);
       const polyline = encodeTrack(cleanTrack([fixes]));
       return entry('routes', { vehicleId, title: titles[index % titles.length], visibility, polyline });
     }),

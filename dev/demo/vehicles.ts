@@ -47,7 +47,7 @@ export const CAR: VehicleStory = {
   ],
   work: [
     {
-      daysAgo: [705, 345],
+      daysAgo: [640, 280],
       type: 'service',
       description: 'Oil and filters',
       cost: '238',

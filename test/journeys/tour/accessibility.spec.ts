@@ -1,16 +1,30 @@
 import type { Page } from '@playwright/test';
 import axeCore from 'axe-core';
-import { expect, test } from '../support';
-import { tour, unroll } from './tour';
-import { viewsOf } from './views';
+import { expect } from '../support';
+import { test, unroll } from './tour';
+import { demoViews } from './views';
 
 const CONTROLS = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'].map((role) => `[role=${role}]`);
 
+/** axe-core passes over text beneath another box, even a clear one, and would judge screens that are covered. */
+function hideWhatIsUnseen() {
+  const clear = [...document.querySelectorAll('div:empty')].filter(
+    (box) => getComputedStyle(box).backgroundColor === 'rgba(0, 0, 0, 0)',
+  );
+  const covered = document.querySelectorAll('[aria-hidden=true]:has([role=heading])');
+  for (const { style } of [...clear, ...covered]) style.visibility = 'hidden';
+}
+
 async function seriousViolations(page: Page) {
   await page.evaluate(axeCore.source);
-  const { violations } = await page.evaluate(() =>
+  await page.evaluate(hideWhatIsUnseen);
+  const { violations, passes } = await page.evaluate(() =>
     axe.run({ exclude: '#dev-handle' }, { resultTypes: ['violations'] }),
   );
+  expect(
+    passes.map(({ id }) => id),
+    'rules that could be judged',
+  ).toContain('color-contrast');
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
@@ -32,23 +46,23 @@ test('the tour has a view of every screen', async ({ demo, phone }) => {
   const screens = () => phone.page.evaluate(() => odomark.stack().screens);
   await expect.poll(screens).toContain('Tabs');
 
-  expect(new Set(viewsOf(demo).map(({ screen }) => screen))).toEqual(
-    new Set(['SignIn', ...(await screens())]),
-  );
+  expect(new Set(demoViews(demo).map(({ screen }) => screen))).toEqual(new Set(await screens()));
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {
-  test(`every screen passes axe-core and has 44-point targets in the ${colorScheme} theme`, async ({
-    demo,
-    openPhone,
-  }) => {
-    test.setTimeout(900_000);
-    const phone = await openPhone(null, { colorScheme });
-
-    await tour(phone, viewsOf(demo), async ({ name }) => {
+  test(`every screen passes axe-core and has 44-point targets in the ${colorScheme} theme`, ({ tour }) =>
+    tour({ colorScheme }, async (phone, name) => {
       await unroll(phone);
       expect.soft(await seriousViolations(phone.page), `axe-core on ${name}`).toEqual([]);
       expect.soft(await smallTargets(phone.page), `small targets on ${name}`).toEqual([]);
-    });
-  });
+    }));
 }
+
+test('the checks notice faint text and a small target', async ({ openPhone }) => {
+  const { page } = await openPhone(null);
+  await page.getByRole('heading').evaluate(({ style }) => (style.color = 'lightgrey'));
+  await page.getByRole('textbox').evaluate(({ style }) => (style.maxHeight = '40px'));
+
+  expect(await seriousViolations(page)).toEqual([expect.stringMatching(/^color-contrast/)]);
+  expect(await smallTargets(page)).toEqual([expect.stringMatching(/^E-mail: \d+x40$/)]);
+});

@@ -1,8 +1,6 @@
 import { join } from 'node:path';
 import { projectPath } from '../../../dev/launch/expo';
-import { expect, test } from '../support';
-import { tour, unroll } from './tour';
-import { viewsOf } from './views';
+import { test, unroll } from './tour';
 
 const FOLDER = process.env.SCREENSHOT_DIR || projectPath('screenshots');
 const WANTED = new RegExp(process.env.SCREENS ?? '');
@@ -17,22 +15,22 @@ for (const colorScheme of ['light', 'dark'] as const) {
     for (const [language, locale] of Object.entries(LOCALES)) {
       const variant = `${colorScheme}-${viewport.width}-${language}`;
 
-      test(variant, async ({ demo, openPhone }) => {
-        test.setTimeout(900_000);
-        const views = viewsOf(demo).filter(({ name }) => WANTED.test(name));
-        expect(views.length, 'screens that match SCREENS').toBeGreaterThan(0);
-        const phone = await openPhone(null, { colorScheme, viewport, locale, deviceScaleFactor: 2 });
-        const save = (name) =>
-          phone.page.screenshot({
-            path: join(FOLDER, variant, `${name}.png`),
-            style: '#dev-handle { display: none }',
-          });
-
-        await tour(phone, views, async ({ name }) => {
-          await save(name);
-          if (await unroll(phone)) await save(`${name}.whole`);
+      const save = (page, name) =>
+        page.screenshot({
+          path: join(FOLDER, variant, `${name}.png`),
+          style: '#dev-handle { display: none }',
         });
-      });
+
+      test(variant, ({ tour }) =>
+        tour(
+          { colorScheme, viewport, locale, deviceScaleFactor: 2 },
+          async (phone, name) => {
+            await save(phone.page, name);
+            if (await unroll(phone)) await save(phone.page, `${name}.whole`);
+          },
+          WANTED,
+        ),
+      );
     }
   }
 }

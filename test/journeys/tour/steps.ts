@@ -20,6 +20,12 @@ export async function askForCode(phone: Phone) {
   await (await control(phone, 'textbox', 'auth.code')).waitFor();
 }
 
+export function answerNotifications(phone: Phone, name: 'granted' | 'denied') {
+  return phone.inDevPanel((panel) =>
+    panel.getByRole('group', { name: 'Reminders' }).getByRole('radio', { name }).click(),
+  );
+}
+
 /** The current month or year may have only just begun. */
 export async function showEarlier(phone: Phone, period: 'month' | 'year') {
   await press(phone, 'tab', `stats.${period}.name`);

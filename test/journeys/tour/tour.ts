@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-import { DEMO_EMAIL } from '../../../dev/demo/login';
-import { expect, type Phone } from '../support';
+import type { BrowserContextOptions, Page } from '@playwright/test';
+import { test as base, expect, seedVehicle, type Phone } from '../support';
 import { translate } from './steps';
-import type { View } from './views';
+import { SIGNED_OUT_VIEWS, demoViews, newcomerViews, type View } from './views';
 
 const TALLEST_PX = 2000;
 
@@ -42,25 +41,45 @@ export async function unroll(phone: Phone) {
   return true;
 }
 
-/** Shows each view in turn on a phone that starts signed out. One that fails does not stop the rest. */
-export async function tour(phone: Phone, views: View[], look: (view: View) => Promise<unknown>) {
-  const size = phone.page.viewportSize();
-  let signedIn = false;
-
-  async function show(view: View) {
-    await phone.page.setViewportSize(size);
-    await phone.page.goto('/');
-    if (view.screen !== 'SignIn') {
-      if (!signedIn) await phone.signIn(DEMO_EMAIL);
-      signedIn = true;
-      await (view.reach ? view.reach(phone) : phone.open(view.screen, view.params));
-    }
-    await phone.page.getByRole('heading').first().waitFor();
-    await view.act?.(phone);
-    await expect.poll(() => phone.page.evaluate(() => odomark.stack().shown)).toBe(view.screen);
-    await settle(phone);
-    await look(view);
-  }
-
-  for (const view of views) await expect.soft(show(view), view.name).resolves.toBeUndefined();
+async function show(phone: Phone, view: View) {
+  await phone.page.goto('/');
+  if (view.reach) await view.reach(phone);
+  else if (phone.user) await phone.open(view.screen, view.params);
+  await expect.poll(() => phone.page.evaluate(() => odomark.stack().shown)).toBe(view.screen);
+  await view.act?.(phone);
+  await settle(phone);
 }
+
+interface Tour {
+  /** Shows each view whose name matches, on phones with these options. One that fails does not stop the rest. */
+  tour(
+    options: BrowserContextOptions,
+    look: (phone: Phone, name: string) => Promise<unknown>,
+    only?: RegExp,
+  ): Promise<void>;
+}
+
+export const test = base.extend<Tour>({
+  async tour({ server, demo, user, openPhone }, use, testInfo) {
+    testInfo.setTimeout(900_000);
+    const legs = [
+      [null, SIGNED_OUT_VIEWS],
+      [user, newcomerViews((await seedVehicle(user)).id)],
+      [await server.signIn(demo.email), demoViews(demo)],
+    ];
+    await use(async (options, look, only = /./) => {
+      let shown = 0;
+      for (const [account, views] of legs) {
+        const phone = await openPhone(account, options);
+        const size = phone.page.viewportSize();
+        for (const view of views.filter(({ name }) => only.test(name))) {
+          const visit = show(phone, view).then(() => look(phone, view.name));
+          await expect.soft(visit, view.name).resolves.toBeUndefined();
+          await phone.page.setViewportSize(size);
+          shown += 1;
+        }
+      }
+      expect(shown, `views that match ${only}`).toBeGreaterThan(0);
+    });
+  },
+});
