@@ -50,7 +50,7 @@ export function LiveMap({ drive, now }: LiveMapProps): ReactElement {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  card: { flexGrow: 1, minHeight: 160, justifyContent: 'space-between', borderRadius: radius.panel },
+  card: { flexGrow: 1, minHeight: 142, justifyContent: 'space-between', borderRadius: radius.panel },
   pills: {
     alignSelf: 'flex-start',
     flexDirection: 'row',
