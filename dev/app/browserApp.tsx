@@ -19,6 +19,7 @@ import { createDevApp } from './createDevApp';
 import type { DevBackend } from './devBackend';
 import { remote } from './remote';
 import { createServerTools } from './serverTools';
+import './coveredScreens.css';
 
 function backendAt(serverUrl: string): DevBackend {
   return { api: createHttpApi(serverUrl), tools: createServerTools(serverUrl) };
