@@ -13,7 +13,7 @@ import { RowReader } from './rowReader';
 import type { Layout } from './sources/source';
 import { mapInSteps, stage, type Steps } from './steps';
 
-export interface ImportTarget {
+interface ImportTarget {
   vehicleId: string;
   existing: ExistingRecords;
   today: string;

@@ -4,7 +4,7 @@ import { consumptionSeries, isFill, per100Km, type DayRange } from '../stats';
 import type { ImportEntry } from './entries';
 
 /** The figures by which a user can tell that a file was read right. */
-export interface ImportSummary {
+interface ImportSummary {
   fills: number;
   fuelCost: Money[];
   /** Includes the services whose cost becomes an expense. */

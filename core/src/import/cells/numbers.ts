@@ -3,7 +3,7 @@ import { parseTypedNumber, type DecimalMark } from '../../money';
 import { plainLetters } from './words';
 
 /** A number taken apart: `-$1,234.50` has the digits `1,234.50` and the label `$`. */
-export interface WrittenNumber {
+interface WrittenNumber {
   digits: string;
   exponent: string;
   isNegative: boolean;

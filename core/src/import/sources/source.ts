@@ -54,8 +54,7 @@ export interface Table {
   translate?(named: NamedCells, cells: string[]): NamedCells;
 }
 
-export type SourceName =
-  'odomark' | 'fuelio' | 'drivvo' | 'fuelly' | 'spritmonitor' | 'lubeLogger' | 'spreadsheet';
+type SourceName = 'odomark' | 'fuelio' | 'drivvo' | 'fuelly' | 'spritmonitor' | 'lubeLogger' | 'spreadsheet';
 
 /** A file as its source describes it. A stated mark or order gives way to what the values prove. */
 export interface Layout {
@@ -71,7 +70,7 @@ export type Source = (rows: Row[]) => Layout | undefined;
 /** How far down a header is looked for, under titles and export details. */
 export const HEADER_SEARCH_ROWS = 50;
 
-export interface FoundTable extends Pick<Table, 'header' | 'rows' | 'columns'> {
+interface FoundTable extends Pick<Table, 'header' | 'rows' | 'columns'> {
   /** A cell of a column that is no field, by its heading as `nameOf` spells it. */
   cell(cells: string[], name: string): string;
 }
