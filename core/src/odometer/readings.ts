@@ -3,7 +3,7 @@ import type { Expense, Route, Vehicle } from '../model';
 
 type Entry = Pick<Expense, 'id' | 'date' | 'odometerKm' | 'updatedAt'>;
 
-export interface OdometerReading {
+interface OdometerReading {
   date: string;
   odometerKm: number;
   updatedAt: string;

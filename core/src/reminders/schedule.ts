@@ -6,7 +6,7 @@ export const REMINDER_HOUR = 9;
 // iOS keeps 64 pending notifications and drops the rest without a word.
 const MOST_SCHEDULED = 60;
 
-export interface PlannedReminder {
+interface PlannedReminder {
   /** Follows from the document and the lead, so a document never has to store it. */
   id: string;
   document: VehicleDocument;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { GarageAlerts } from '../../src/components/garage/alerts/GarageAlerts';
+import { useAlerts } from '../../src/components/garage/alerts/useAlerts';
 import { VehicleGrid } from '../../src/components/garage/vehicle/VehicleGrid';
 import { PendingInvitations } from '../../src/components/members/PendingInvitations';
 import { Button, EmptyState, Screen, showUpgradePrompt, SkeletonList } from '../../src/components/ui';
@@ -14,8 +15,7 @@ export function GarageScreen({ navigation }: TabScreenProps<'Garage'>): ReactEle
   const pulled = useFirstPullDone();
   const hasRoom = useHasRoomForVehicle();
   const isEmpty = vehicles.length === 0;
-  // Under one row of cards the alerts are in view, and leave the fill-up button where the thumb expects it.
-  const alertsFirst = vehicles.length > 2;
+  const alerts = useAlerts();
 
   function add(): void {
     if (hasRoom) navigation.navigate('VehicleForm');
@@ -49,9 +49,9 @@ export function GarageScreen({ navigation }: TabScreenProps<'Garage'>): ReactEle
           action={{ label: t('garage.add'), icon: 'add', onPress: add }}
         />
       )}
-      {alertsFirst && <GarageAlerts />}
-      {!isEmpty && <VehicleGrid vehicles={vehicles} />}
-      {!alertsFirst && <GarageAlerts />}
+      {!isEmpty && <VehicleGrid vehicles={vehicles} alerts={alerts} />}
+      {/* Beneath the cards, which carry their count, so that they never push Fill up off the screen. */}
+      <GarageAlerts alerts={alerts} />
     </Screen>
   );
 }

@@ -13,23 +13,21 @@ import { useFormat } from '../../src/format';
 import { useT } from '../../src/i18n';
 import { useProfile } from '../../src/store/account';
 import { useVehicle } from '../../src/store/vehicles';
-import type { IconName } from '../../src/theme';
 import type { ScreenProps, VehicleTab } from '../navigation/params';
 
 interface Tab {
   name: VehicleTab;
-  icon: IconName;
   needs: Action;
   Content: ComponentType<{ vehicle: Vehicle }>;
 }
 
 const TABS: Tab[] = [
-  { name: 'overview', icon: 'information-circle-outline', needs: 'view', Content: OverviewTab },
-  { name: 'expenses', icon: 'wallet-outline', needs: 'readRecords', Content: ExpensesTab },
-  { name: 'maintenance', icon: 'construct-outline', needs: 'readRecords', Content: MaintenanceTab },
-  { name: 'documents', icon: 'document-text-outline', needs: 'readRecords', Content: DocumentsTab },
-  { name: 'stats', icon: 'bar-chart-outline', needs: 'readRecords', Content: StatsTab },
-  { name: 'members', icon: 'people-outline', needs: 'manageMembers', Content: MembersTab },
+  { name: 'overview', needs: 'view', Content: OverviewTab },
+  { name: 'expenses', needs: 'readRecords', Content: ExpensesTab },
+  { name: 'maintenance', needs: 'readRecords', Content: MaintenanceTab },
+  { name: 'documents', needs: 'readRecords', Content: DocumentsTab },
+  { name: 'stats', needs: 'readRecords', Content: StatsTab },
+  { name: 'members', needs: 'manageMembers', Content: MembersTab },
 ];
 
 export function VehicleScreen({ navigation, route }: ScreenProps<'Vehicle'>): ReactElement {
@@ -66,7 +64,7 @@ export function VehicleScreen({ navigation, route }: ScreenProps<'Vehicle'>): Re
         tabs.length > 1 && (
           <TabStrip
             label={t('garage.tabs.label')}
-            options={tabs.map(({ name, icon }) => ({ value: name, icon, label: t(`garage.tabs.${name}`) }))}
+            options={tabs.map(({ name }) => ({ value: name, label: t(`garage.tabs.${name}`) }))}
             value={shown}
             onChange={(tab) => navigation.setParams({ tab })}
           />

@@ -67,15 +67,9 @@ export function VehicleOverview({
         </View>
       </View>
       <TileGrid>
+        <FigureTile tone="blue" label={t('garage.field.odometer')} value={value} unit={unit} />
         <FigureTile
-          icon="speedometer"
-          tone="blue"
-          label={t('garage.field.odometer')}
-          value={value}
-          unit={unit}
-        />
-        <FigureTile
-          {...CATEGORY_LOOKS[usualFill(vehicle)]}
+          tone={CATEGORY_LOOKS[usualFill(vehicle)].tone}
           label={t('garage.field.fuelType')}
           value={t(`common.fuelType.${vehicle.fuelType}`)}
         />

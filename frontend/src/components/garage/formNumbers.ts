@@ -19,7 +19,7 @@ interface FormNumber<Stored> {
   read(text: string, before?: Stored | null): Stored | null;
 }
 
-export interface FormNumbers {
+interface FormNumbers {
   whole: FormNumber<number>;
   distance: FormNumber<number>;
   quantity(unit: QuantityUnit): FormNumber<number>;

@@ -11,7 +11,7 @@ export const garage: Translation<typeof english> = {
     message:
       'Füge ein Auto oder Motorrad hinzu, um Fahrten aufzuzeichnen und Kosten, Wartung und Fristen im Blick zu behalten.',
   },
-  badge: { owned: 'Eigenes', shared: 'Geteilt', readOnly: 'Nur lesen' },
+  badge: { owned: 'Eigenes', shared: 'Geteilt', readOnly: 'Nur lesen', due: '{{count}} fällig' },
   card: { details: 'Details', fuel: 'Tanken', charging: 'Laden', record: 'Fahren' },
   alerts: { title: 'Bald fällig ({{count}})', more: '{{count}} weitere anzeigen' },
   due: {
@@ -55,6 +55,7 @@ export const garage: Translation<typeof english> = {
     'Andere sehen Übersicht und Fotos. Kennzeichen, Ausgaben, Wartung und Dokumente bleiben privat.',
   link: {
     routes: 'Deine Fahrten mit diesem Fahrzeug',
+    share: 'Dieses Fahrzeug teilen',
     export: 'Einträge exportieren',
     import: 'Aus anderer App importieren',
     makePrivate: 'Auf privat stellen',

@@ -7,7 +7,7 @@ export const garage = {
     title: 'Your garage is empty',
     message: 'Add a car or motorbike to record its drives and keep its costs, servicing and renewals.',
   },
-  badge: { owned: 'Owned', shared: 'Shared', readOnly: 'Read-only' },
+  badge: { owned: 'Owned', shared: 'Shared', readOnly: 'Read-only', due: '{{count}} due' },
   card: { details: 'Details', fuel: 'Fill up', charging: 'Charge', record: 'Drive' },
   alerts: { title: 'Due soon ({{count}})', more: 'Show {{count}} more' },
   due: {
@@ -51,6 +51,7 @@ export const garage = {
     'Others see the overview and photos. The plate, expenses, maintenance and documents stay private.',
   link: {
     routes: 'Your routes with this vehicle',
+    share: 'Share this vehicle',
     export: 'Export records',
     import: 'Import from another app',
     makePrivate: 'Make private',

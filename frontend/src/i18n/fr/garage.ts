@@ -11,7 +11,7 @@ export const garage: Translation<typeof english> = {
     message:
       'Ajoutez une voiture ou une moto pour enregistrer ses trajets et suivre ses dépenses, son entretien et ses échéances.',
   },
-  badge: { owned: 'À vous', shared: 'Partagé', readOnly: 'Lecture seule' },
+  badge: { owned: 'À vous', shared: 'Partagé', readOnly: 'Lecture seule', due: '{{count}} à prévoir' },
   card: { details: 'Détails', fuel: 'Plein', charging: 'Recharge', record: 'Rouler' },
   alerts: { title: 'Échéances ({{count}})', more: 'Afficher {{count}} de plus' },
   due: {
@@ -55,6 +55,7 @@ export const garage: Translation<typeof english> = {
     'Les autres voient l’aperçu et les photos. La plaque, les dépenses, l’entretien et les documents restent privés.',
   link: {
     routes: 'Vos trajets avec ce véhicule',
+    share: 'Partager ce véhicule',
     export: 'Exporter le carnet',
     import: 'Importer depuis une autre app',
     makePrivate: 'Rendre privé',

@@ -1,30 +1,29 @@
-import { URGENCIES } from '@odomark/core';
 import type { ReactElement } from 'react';
 import { useT } from '../../../i18n';
 import { Section } from '../../ui';
 import { AlertList } from './AlertList';
 import { NotificationsOff, useNotificationsOff } from './NotificationsOff';
-import { useRenewalAlerts, useServiceAlerts } from './useAlerts';
+import type { Alert } from './useAlerts';
 
-export function GarageAlerts(): ReactElement {
+interface GarageAlertsProps {
+  alerts: readonly Alert[];
+}
+
+export function GarageAlerts({ alerts }: GarageAlertsProps): ReactElement {
   const t = useT();
-  const renewals = useRenewalAlerts();
-  const servicing = useServiceAlerts();
-  const hasBanner = useNotificationsOff() && renewals.length > 0;
-  const alerts = [...(hasBanner ? [] : renewals), ...servicing].sort(
-    (a, b) => URGENCIES.indexOf(a.urgency) - URGENCIES.indexOf(b.urgency),
-  );
+  const inBanner = useNotificationsOff() ? alerts.filter(({ tab }) => tab === 'documents') : [];
+  const others = alerts.filter((alert) => !inBanner.includes(alert));
 
   return (
     <>
-      {hasBanner && (
+      {inBanner.length > 0 && (
         <NotificationsOff message={t('documents.off.listed')}>
-          <AlertList alerts={renewals} />
+          <AlertList alerts={inBanner} />
         </NotificationsOff>
       )}
-      {alerts.length > 0 && (
-        <Section title={t('garage.alerts.title', { count: alerts.length })}>
-          <AlertList alerts={alerts} />
+      {others.length > 0 && (
+        <Section title={t('garage.alerts.title', { count: others.length })}>
+          <AlertList alerts={others} />
         </Section>
       )}
     </>

@@ -1,4 +1,4 @@
-import { groupInto, nextServices, openRenewals, type Urgency } from '@odomark/core';
+import { groupInto, nextServices, openRenewals, URGENCIES, type Urgency } from '@odomark/core';
 import { useMemo } from 'react';
 import { useFormat } from '../../../format';
 import { useT } from '../../../i18n';
@@ -19,7 +19,7 @@ export interface Alert {
   state: string;
 }
 
-export function useRenewalAlerts(): Alert[] {
+function useRenewalAlerts(): Alert[] {
   const t = useT();
   const format = useFormat();
   const today = useToday();
@@ -43,7 +43,7 @@ export function useRenewalAlerts(): Alert[] {
     });
 }
 
-export function useServiceAlerts(): Alert[] {
+function useServiceAlerts(): Alert[] {
   const t = useT();
   const format = useFormat();
   const today = useToday();
@@ -66,4 +66,11 @@ export function useServiceAlerts(): Alert[] {
         })),
     );
   }, [maintenance, vehicles, today, t, format]);
+}
+
+/** The renewals and services of every vehicle that are overdue or nearly due, the overdue first. */
+export function useAlerts(): Alert[] {
+  return [...useRenewalAlerts(), ...useServiceAlerts()].sort(
+    (a, b) => URGENCIES.indexOf(a.urgency) - URGENCIES.indexOf(b.urgency),
+  );
 }

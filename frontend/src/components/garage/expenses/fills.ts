@@ -1,7 +1,6 @@
 import {
   consumptionSeries,
   per100Km,
-  plusMonths,
   type Expense,
   type ExpenseCategory,
   type ExpenseFields,
@@ -32,14 +31,13 @@ export function recentStations(category: ExpenseCategory, history: readonly Expe
   return [...new Set(recent.flatMap(({ station }) => station ?? []))].slice(0, OFFERED_STATIONS);
 }
 
-/** The consumption of the stretch that a fill ends, if it began within the year before. */
+/** The consumption of the stretch that a fill ends, if it ends one. */
 export function consumptionText(
   fill: ExpenseFields,
   others: readonly Expense[],
   format: Format,
 ): string | null {
-  const from = plusMonths(fill.date, -12);
-  const interval = consumptionSeries([fill, ...others.filter(({ date }) => date >= from)])
+  const interval = consumptionSeries([fill, ...others])
     .flatMap(({ intervals }) => intervals)
     .find(({ closedBy }) => closedBy === fill);
   return interval && fill.quantityUnit ? format.economy(per100Km([interval]), fill.quantityUnit).text : null;

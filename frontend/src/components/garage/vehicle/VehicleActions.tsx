@@ -19,6 +19,7 @@ export function VehicleActions({ vehicle }: VehicleActionsProps): ReactElement {
   const mayWrite = useMay(vehicle, 'writeRecords');
   const mayEdit = useMay(vehicle, 'edit');
   const mayRestrict = useMay(vehicle, 'restrict');
+  const mayShare = useMay(vehicle, 'invite');
   const mayDelete = useMay(vehicle, 'delete');
   const vehicleId = vehicle.id;
 
@@ -38,6 +39,13 @@ export function VehicleActions({ vehicle }: VehicleActionsProps): ReactElement {
             navigation.navigate('Tabs', { screen: 'Routes', params: { vehicleId } }, { pop: true })
           }
         />
+        {mayShare && (
+          <Row
+            icon="people"
+            label={t('garage.link.share')}
+            onPress={() => navigation.navigate('Vehicle', { id: vehicleId, tab: 'members' })}
+          />
+        )}
         {mayRead && (
           <Row
             icon="share"

@@ -7,7 +7,9 @@ import { useT } from '../../../i18n';
 import { usePhotos } from '../../../store/photos';
 import { radius, shadow, space, themedStyles } from '../../../theme';
 import { PhotoLabel, PhotoView } from '../../photos';
-import { Card, Tag, Text, Touchable } from '../../ui';
+import { Card, Pill, Tag, Text, Touchable } from '../../ui';
+import { URGENCY_TONES } from '../alerts/due';
+import type { Alert } from '../alerts/useAlerts';
 import { makeLine } from './makeLine';
 import { VehicleBadges } from './VehicleBadges';
 import { VehicleShortcuts } from './VehicleShortcuts';
@@ -15,11 +17,13 @@ import { VehicleSilhouette } from './VehicleSilhouette';
 
 interface VehicleCardProps {
   vehicle: Vehicle;
+  /** Most pressing first. */
+  alerts: readonly Alert[];
   /** Half a phone wide. */
   narrow: boolean;
 }
 
-export function VehicleCard({ vehicle, narrow }: VehicleCardProps): ReactElement {
+export function VehicleCard({ vehicle, alerts, narrow }: VehicleCardProps): ReactElement {
   const t = useT();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -48,13 +52,20 @@ export function VehicleCard({ vehicle, narrow }: VehicleCardProps): ReactElement
           )}
           <View style={[styles.tags, styles.badges]}>
             <VehicleBadges vehicle={vehicle} />
+            {alerts[0] && (
+              <Pill
+                tone={URGENCY_TONES[alerts[0].urgency]}
+                icon="warning"
+                label={t('garage.badge.due', { count: alerts.length })}
+              />
+            )}
           </View>
           {photos.length > 1 && <PhotoLabel text={String(photos.length)} />}
         </View>
         <View style={styles.body}>
           <View>
             <Text variant="caption" color="muted" numberOfLines={1}>
-              {makeLine(vehicle, t)}
+              {makeLine(narrow ? { ...vehicle, model: '' } : vehicle, t)}
             </Text>
             <Text variant={narrow ? 'subheading' : 'heading'} numberOfLines={2}>
               {name}

@@ -2,15 +2,17 @@ import type { Vehicle } from '@odomark/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../../theme';
+import type { Alert } from '../alerts/useAlerts';
 import { VehicleCard } from './VehicleCard';
 
 interface VehicleGridProps {
   vehicles: readonly Vehicle[];
+  alerts: readonly Alert[];
 }
 
 const LEAST_WIDTH_FOR_TWO = 300;
 
-export function VehicleGrid({ vehicles }: VehicleGridProps): ReactElement {
+export function VehicleGrid({ vehicles, alerts }: VehicleGridProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const narrow = vehicles.length > 1 && width / fontScale >= LEAST_WIDTH_FOR_TWO;
   return (
@@ -22,7 +24,11 @@ export function VehicleGrid({ vehicles }: VehicleGridProps): ReactElement {
           aria-label={vehicle.name}
           style={[styles.cell, narrow && styles.half]}
         >
-          <VehicleCard vehicle={vehicle} narrow={narrow} />
+          <VehicleCard
+            vehicle={vehicle}
+            alerts={alerts.filter(({ vehicleId }) => vehicleId === vehicle.id)}
+            narrow={narrow}
+          />
         </View>
       ))}
     </View>
