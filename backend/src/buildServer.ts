@@ -11,7 +11,6 @@ import { registerStoreNotifications } from './routes/purchases';
 import { recordHandlers } from './routes/recordHandlers';
 import { webPages } from './routes/webPages';
 import type { Services } from './serverServices';
-import { sessionChecker } from './services/auth/sessionChecker';
 
 export async function buildServer(services: Services): Promise<FastifyInstance> {
   const app = Fastify({
@@ -25,7 +24,6 @@ export async function buildServer(services: Services): Promise<FastifyInstance> 
     frameworkErrors: answerError,
   });
   app.decorate('services', services);
-  app.decorate('isSessionLive', sessionChecker(services.dataSource.manager));
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(new Refusal('not_found'), request, reply));
 

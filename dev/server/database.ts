@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-export const DEFAULT_DATABASE_URL = 'postgres://postgres@localhost:5432/odomark';
+const DEFAULT_DATABASE_URL = 'postgres://postgres@localhost:5432/odomark';
 
 const NO_SUCH_DATABASE = '3D000';
 

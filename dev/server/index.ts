@@ -1,3 +1,3 @@
-export { configuredDatabaseUrl, dropDatabase, ensureDatabase, siblingUrl } from './database';
+export { configuredDatabaseUrl } from './database';
 export { DEV_ENVIRONMENT, startDevServer, type DevServer, type DevServerOptions } from './devServer';
-export { startMailCatcher, type MailCatcher } from './mailCatcher';
+export type { MailCatcher } from './mailCatcher';

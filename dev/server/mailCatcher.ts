@@ -16,13 +16,15 @@ export interface MailCatcher {
   close(): Promise<void>;
 }
 
-/** An SMTP server on loopback that keeps what it is sent and delivers nothing. */
+/** An SMTP server on loopback that keeps what it is sent and delivers nothing. It knows nobody at refused.test. */
 export async function startMailCatcher(onMail?: (mail: CaughtMail) => void): Promise<MailCatcher> {
   const caught: CaughtMail[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.endsWith('@refused.test') ? new Error('No such user') : null),
     onData(stream, { envelope }, done) {
       buffer(stream)
         .then((raw) => PostalMime.parse(raw))

@@ -6,7 +6,7 @@ import { BODIES, add, now } from './helpers/entries';
 import { befriend, invitation, serverForFile, subscriber } from './helpers/people';
 
 const server = serverForFile();
-const RUNS = Number(process.env.BAD_INPUT_RUNS ?? 40);
+const RUNS = 40;
 
 const AWKWARD = [
   ...[null, true, [], {}, [null], [[]], { length: 1e9 }, { toString: 1 }],

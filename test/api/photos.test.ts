@@ -67,7 +67,8 @@ describe('an upload', () => {
       '422 not_an_image',
     ],
     ['too many pixels', () => picture(5001, 5000).jpeg().toBuffer(), '413 photo_too_large'],
-    ['too many bytes', async () => Buffer.alloc(LIMITS.photoBytes + 1), '413 photo_too_large'],
+    ['far too many bytes', async () => Buffer.alloc(LIMITS.photoBytes * 2), '413 photo_too_large'],
+    ['one byte too many', async () => Buffer.alloc(LIMITS.photoBytes + 1), '413 photo_too_large'],
   ])('of %s is refused', async (_name, file, expected) => {
     const [user, key] = [await server.signIn(), randomUUID()];
     expect(await outcome(sendPhoto(user, AVATAR, { key, bytes: await file() }))).toBe(expected);

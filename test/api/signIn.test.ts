@@ -69,13 +69,15 @@ describe('signing in by e-mail', () => {
     });
   });
 
-  it.each(['nobody', 'a@example.com, b@example.com', 'a@example.com\r\nBcc: b@example.com'])(
-    'refuses the address %j',
-    async (email) => {
-      const { status, body } = await server.guest.attempt('requestCode', { body: { email } });
-      expect([status, body.fields]).toEqual([422, { email: 'Enter a valid e-mail address.' }]);
-    },
-  );
+  it.each([
+    'nobody',
+    'a@refused.test',
+    'a@example.com, b@example.com',
+    'a@example.com\r\nBcc: b@example.com',
+  ])('refuses the address %j', async (email) => {
+    const { status, body } = await server.guest.attempt('requestCode', { body: { email } });
+    expect([status, body.fields]).toEqual([422, { email: 'Enter a valid e-mail address.' }]);
+  });
 });
 
 describe('a session', () => {

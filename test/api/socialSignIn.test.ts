@@ -102,6 +102,23 @@ it('revokes Apple’s token, with a signed client secret, when the account is er
   });
 });
 
+it('waits three days for Apple, then erases the account anyway', async () => {
+  const { body } = await finish(await visitProvider('apple', verified()));
+  await createClient(server.url, body.accessToken).call('deleteAccount');
+  const cutOff = await startTestServer({
+    databaseUrl: server.databaseUrl,
+    environment: { LOG_LEVEL: 'error', APPLE_ISSUER: `${server.url}/gone` },
+  });
+  onTestFinished(cutOff.close);
+  const remains = () => server.query('SELECT FROM users WHERE id = $1', [body.user.id]);
+
+  await expect(cutOff.runJob('erase-accounts')).rejects.toThrow('1 of 1 failed');
+  expect(await remains()).toHaveLength(1);
+  await server.query(`UPDATE users SET deleted_at = deleted_at - interval '73 hours'`);
+  await cutOff.runJob('erase-accounts');
+  expect(await remains()).toHaveLength(0);
+});
+
 it('gives a fresh account to someone who returns before their deleted one is erased', async () => {
   const person = verified();
   const { body: before } = await finish(await visitProvider('google', person));

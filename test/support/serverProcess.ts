@@ -7,9 +7,13 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import type { Environment } from '@odomark/backend';
+import ecosystem from '../../backend/ecosystem.config.json' with { type: 'json' };
 import { DEV_ENVIRONMENT } from '../../dev/server';
 
 const BACKEND = fileURLToPath(new URL('../../backend', import.meta.url));
+
+const DEPLOYED = ecosystem.apps[0]!;
+const NODE_FLAGS = DEPLOYED.node_args.split(' ').filter((flag) => !flag.startsWith('--env-file'));
 
 const run = promisify(execFile);
 
@@ -29,7 +33,7 @@ export interface ServerBuild {
   remove(): Promise<void>;
 }
 
-/** The production build in a folder of its own, to run as separate processes that share one photo folder. */
+/** The production build in a folder of its own. Its processes run with the deployed flags and share their photos. */
 export async function buildProductionServer(): Promise<ServerBuild> {
   const folder = join(BACKEND, '.cache', randomUUID());
   await run(process.execPath, ['build.mjs', folder], { cwd: BACKEND });
@@ -37,6 +41,8 @@ export async function buildProductionServer(): Promise<ServerBuild> {
   const defaults = {
     ...Object.fromEntries(postgresVariables),
     ...DEV_ENVIRONMENT,
+    ...DEPLOYED.env,
+    NODE_ENV: 'production' as const,
     PORT: '0',
     LOG_LEVEL: 'info',
     DATABASE_POOL_SIZE: '5',
@@ -46,7 +52,7 @@ export async function buildProductionServer(): Promise<ServerBuild> {
 
   return {
     start(environment) {
-      const child = spawn(process.execPath, [join(folder, 'server.js')], {
+      const child = spawn(process.execPath, [...NODE_FLAGS, join(folder, 'server.js')], {
         env: { ...defaults, ...environment },
       });
       const gone = once(child, 'close').then(([code]) => code);

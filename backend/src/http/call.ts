@@ -3,12 +3,12 @@ import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 import { z } from 'zod';
 import type { Services } from '../serverServices';
+import { isSessionLive } from '../services/auth/liveSessions';
 import type { Call, Identity, OpenCall } from './handler';
 
 declare module 'fastify' {
   interface FastifyInstance {
     services: Services;
-    isSessionLive(sessionId: string): Promise<boolean>;
   }
   interface FastifyRequest {
     /** Whom a genuine, unexpired bearer token names. Its session may have ended since. */
@@ -39,7 +39,8 @@ export function languageOf(request: FastifyRequest): Language {
 
 /** An `onRequest` hook, so that nothing is read from a stranger's body. */
 export async function requireSession({ bearer, server }: FastifyRequest): Promise<void> {
-  if (!bearer || !(await server.isSessionLive(bearer.sessionId))) throw new Refusal('unauthorized');
+  const isLive = bearer && (await isSessionLive(server.services.dataSource.manager, bearer.sessionId));
+  if (!isLive) throw new Refusal('unauthorized');
 }
 
 export function openCallOf(request: FastifyRequest): OpenCall {

@@ -80,6 +80,8 @@ export async function registerPlugins(app: FastifyInstance): Promise<void> {
   await app.register(compress, {
     encodings: ['gzip', 'identity'],
     threshold: 4096,
+    // Up to this size, compressing in place is cheaper than setting up a stream.
+    syncThreshold: 131_072,
     zlibOptions: { level: constants.Z_BEST_SPEED },
     globalDecompression: false,
   });

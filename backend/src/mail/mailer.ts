@@ -1,3 +1,4 @@
+import { Refusal } from '@odomark/core';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings';
 
@@ -8,6 +9,7 @@ export interface Mail {
 }
 
 export interface Mailer {
+  /** Rejects with a `Refusal` if the address can never be mailed. */
   send(to: string, mail: Mail): Promise<void>;
 }
 
@@ -19,7 +21,12 @@ export function smtpMailer({ smtpUrl, mailFrom }: Settings): Mailer {
   );
   return {
     async send(to, mail) {
-      await transport.sendMail({ to, ...mail });
+      await transport
+        .sendMail({ to, ...mail })
+        .catch((cause: { command?: string; responseCode?: number }) => {
+          const isUnknown = cause.command === 'RCPT TO' && Number(cause.responseCode) >= 500;
+          throw isUnknown ? Object.assign(new Refusal('invalid', { email: 'badEmail' }), { cause }) : cause;
+        });
     },
   };
 }

@@ -10,6 +10,9 @@ import { deletePhoto, readPhoto } from '../services/photos/photos';
 import { PHOTO_SIZES } from '../services/photos/photoStore';
 import { renderUpload, type Renditions } from '../services/photos/render';
 
+/** Room for what a form holds beside its file. */
+const FORM_BYTES = 65_536;
+
 const byId = z.object({ id: idSchema });
 const keyed = z.object({ key: idSchema.default(() => crypto.randomUUID()) });
 const sized = z.object({ size: z.enum(PHOTO_SIZES).default('full') });
@@ -25,6 +28,8 @@ export const photoHandlers = {
 } satisfies Handlers;
 
 async function receive(request: FastifyRequest): Promise<Renditions> {
+  if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_BYTES)
+    throw new Refusal('photo_too_large');
   const part = await request.file().catch(() => Promise.reject(new Refusal('bad_request')));
   if (!part) throw new Refusal('invalid', { file: 'required' });
   return renderUpload(part.file);

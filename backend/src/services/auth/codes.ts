@@ -34,6 +34,7 @@ export async function mailCode(call: OpenCall, purpose: CodePurpose, email: stri
   try {
     await mailer.send(email, codeMail(purpose, code, LIFETIME_MINUTES, call.language));
   } catch (error) {
+    if (error instanceof Refusal) throw error;
     // Tries during an outage must not lock anyone out after it. No code was stored, so none can be guessed.
     for (const allowance of allowances) await refund(call, allowance);
     throw causedBy('mail_unavailable', error);

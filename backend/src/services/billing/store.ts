@@ -21,7 +21,7 @@ export interface Store {
   lookUp(receipt: string): Promise<Subscription | null>;
 }
 
-export interface StoreAnswer {
+interface StoreAnswer {
   status: number;
   /** Throws unless the store answered with success, in this shape. */
   read<Schema extends z.ZodType>(schema: Schema): z.output<Schema>;

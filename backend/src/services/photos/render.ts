@@ -13,8 +13,10 @@ const LONGEST_SIDE: Record<PhotoSize, number> = { full: 2048, thumbnail: 640 };
 // JPEG, PNG and WebP. libvips reads many more formats, and none of those decoders is shown an upload.
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
-// One picture is decoded at a time and none is cached, so memory stays level however many arrive.
+// One picture is decoded at a time, from one buffer, so memory stays level however many arrive.
 const oneAtATime = pLimit(1);
+const workspace = Buffer.alloc(LIMITS.photoBytes);
+sharp.concurrency(1);
 sharp.cache(false);
 
 function notAnImage(): never {
@@ -49,8 +51,10 @@ export async function renderUpload(upload: Readable & { truncated: boolean }): P
       throw error.syscall === 'write' ? error : new Refusal('bad_request');
     });
     if (upload.truncated) throw new Refusal('photo_too_large');
-    const { size } = await file.stat();
-    return await oneAtATime(async () => render((await file.read(Buffer.alloc(size), 0, size, 0)).buffer));
+    return await oneAtATime(async () => {
+      const { bytesRead } = await file.read(workspace, 0, workspace.length, 0);
+      return render(workspace.subarray(0, bytesRead));
+    });
   } finally {
     await file.close();
   }
