@@ -10,7 +10,7 @@ import { summariseImport } from './summary';
 
 export const VEHICLE_ID = '00000000-0000-4000-8000-000000000001';
 export const TODAY = '2026-01-01';
-export const NO_RECORDS: ExistingRecords = { expenses: [], maintenance: [], documents: [] };
+const NO_RECORDS: ExistingRecords = { expenses: [], maintenance: [], documents: [] };
 const METRIC: ImportAnswers = {
   distanceUnit: 'km',
   quantityUnit: 'L',

@@ -8,7 +8,7 @@ export interface ImportTrack extends GpxRoute {
   figures: RouteFigures;
 }
 
-export interface LeftOutTrack extends RowFault {
+interface LeftOutTrack extends RowFault {
   name: string | null;
 }
 

@@ -5,6 +5,9 @@ import { SPREADSHEET_NAMESPACE, STYLE_INDEXES, type StyleName } from './styles';
 // Widths are in characters. The padding leaves room for the indent and the filter's button.
 const COLUMN_PADDING = 7;
 const WIDEST_COLUMN = 50;
+// Heights are in points.
+const LINE_HEIGHT = 15;
+const TALLEST_ROW = 405;
 
 /** No sheet has more than 26 columns. */
 function address(column: number, row: number): string {
@@ -40,20 +43,29 @@ function headingXml(heading: string, column: number, rows: Cell[][]): string {
   return textXml(heading, address(column, 0), headsFigures ? 'figureHeading' : 'heading');
 }
 
+function wrappedLines(cell: Cell): number {
+  if (typeof cell !== 'string') return 1;
+  return cell
+    .split('\n')
+    .reduce((sum, line) => sum + (Math.ceil(line.length / (WIDEST_COLUMN - COLUMN_PADDING)) || 1), 0);
+}
+
+/** LibreOffice does not grow a row for its wrapped text, so the height is given. */
+function rowXml(cells: Cell[], row: number): string {
+  const lines = Math.max(...cells.map(wrappedLines));
+  const height = lines > 1 ? ` ht="${Math.min(lines * LINE_HEIGHT, TALLEST_ROW)}" customHeight="1"` : '';
+  return `<row r="${row + 1}"${height}>${cells.map((cell, column) => cellXml(cell, address(column, row))).join('')}</row>`;
+}
+
 export function worksheetXml({ headings, rows }: Sheet): string {
-  const lines = [
-    headings.map((heading, column) => headingXml(heading, column, rows)).join(''),
-    ...rows.map((cells, index) =>
-      cells.map((cell, column) => cellXml(cell, address(column, index + 1))).join(''),
-    ),
-  ];
+  const header = headings.map((heading, column) => headingXml(heading, column, rows)).join('');
   const area = `A1:${address(headings.length - 1, rows.length)}`;
   return `<worksheet xmlns="${SPREADSHEET_NAMESPACE}">
 <sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
 <dimension ref="${area}"/>
 <sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
 <cols>${headings.map((heading, column) => columnXml(heading, column, rows)).join('')}</cols>
-<sheetData>${lines.map((cells, index) => `<row r="${index + 1}">${cells}</row>`).join('')}</sheetData>
+<sheetData><row r="1">${header}</row>${rows.map((cells, index) => rowXml(cells, index + 1)).join('')}</sheetData>
 <autoFilter ref="${area}"/>
 <pageSetup orientation="landscape" fitToHeight="0"/>
 </worksheet>`;
