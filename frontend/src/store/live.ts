@@ -8,8 +8,6 @@ export interface LiveState extends SessionState {
   sessions: Sessions | null;
   language: Language;
   config: ServerConfig | null;
-  /** Counts of what has happened, for the listeners in `online.ts`. */
-  dataChanges: number;
   pulls: number;
 }
 
@@ -21,23 +19,22 @@ export const useLive = create<LiveState>(() => ({
   sessions: null,
   language: 'en',
   config: null,
-  dataChanges: 0,
   pulls: 0,
 }));
 
 function followEngine({ view, exchange, queue, photoFiles, connection }: Engine): void {
-  view.store.subscribe(() => useLive.setState(({ dataChanges }) => ({ dataChanges: dataChanges + 1 })));
   exchange.store.subscribe((state, before) =>
     useLive.setState(({ pulls }) => ({ pulls: pulls + state.pulls - before.pulls })),
   );
-  for (const { store } of [queue, photoFiles, connection]) store.subscribe(() => useLive.setState({}));
+  // An empty change is enough to make every hook select again.
+  for (const { store } of [view, queue, photoFiles, connection]) store.subscribe(() => useLive.setState({}));
 }
 
 export function follow(sessions: Sessions): void {
   useLive.setState({ ...STARTING, sessions });
   sessions.store.subscribe((state, before) => {
     if (state.engine && state.engine !== before.engine) followEngine(state.engine);
-    useLive.setState(({ dataChanges }) => ({ ...state, dataChanges: dataChanges + 1 }));
+    useLive.setState(state);
   });
 }
 

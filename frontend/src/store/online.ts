@@ -35,8 +35,3 @@ export function onPull(listener: () => void): () => void {
 export function onSignOut(listener: () => void): () => void {
   return when((state, before) => before.engine !== null && state.engine !== before.engine, listener);
 }
-
-/** Any change of an entry or the account, a sign-in or a sign-out. */
-export function onDataChange(listener: () => void): () => void {
-  return when((state, before) => state.dataChanges !== before.dataChanges, listener);
-}

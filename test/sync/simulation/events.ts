@@ -63,7 +63,7 @@ const WEIGHTED: Record<string, [weight: number, Event]> = {
   fillDisk: [1, (_, { phone }) => (phone.disk.full = true)],
   endSignIn: [
     1,
-    ({ random }, { user, phone }, server) =>
+    ({ random }, { phone }, server) =>
       random.chance(0.5)
         ? phone.signOut()
         : server.guest.attempt(

@@ -3,7 +3,6 @@ import type { Environment } from '../environment';
 import { parseStored } from '../storage/values';
 
 const OFFSET_KEY = 'clock-offset';
-// A smaller difference is more likely the reply's time on the way than the clock's fault.
 const TOLERANCE_MS = 2000;
 
 /** The device's clock, corrected by the server's. The correction is remembered for when there is no signal. */
@@ -19,12 +18,21 @@ export class Clock {
 
   readonly now = (): number => this.env.time.now() + this.offsetMs;
 
-  readonly correct = (serverMs: number): void => {
-    if (Math.abs(serverMs - this.now()) <= TOLERANCE_MS) return;
-    this.offsetMs = serverMs - this.env.time.now();
-    // If this is not saved, the first reply after the next launch corrects the clock again.
-    this.env.keyValue.setMany([[OFFSET_KEY, String(this.offsetMs)]]).catch(() => undefined);
-  };
+  /**
+   * Call as a request leaves, and give the result the reply's time. All that this proves is that it lay between
+   * leaving and arriving, and those are hours apart when the phone has put the app to sleep.
+   */
+  startCheck(): (serverMs: number) => void {
+    const leftMs = this.env.time.now();
+    return (serverMs) => {
+      const [least, most] = [serverMs - this.env.time.now(), serverMs - leftMs];
+      const offsetMs = Math.max(least, Math.min(this.offsetMs, most));
+      if (Math.abs(offsetMs - this.offsetMs) <= TOLERANCE_MS) return;
+      this.offsetMs = offsetMs;
+      // If this is not saved, the first reply after the next launch corrects the clock again.
+      this.env.keyValue.setMany([[OFFSET_KEY, String(offsetMs)]]).catch(() => undefined);
+    };
+  }
 
   /** The time for a write. An edit is later than the row that its author saw, whatever the clocks say. */
   stampAfter(row?: { updatedAt: string }): string {

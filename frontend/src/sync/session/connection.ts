@@ -18,7 +18,7 @@ interface SessionEvents {
 }
 
 export function callerOf(env: Environment, clock: Clock, accessToken: string | null = null): Caller {
-  return { accessToken, language: env.language(), onServerTime: clock.correct };
+  return { accessToken, language: env.language(), onServerTime: clock.startCheck() };
 }
 
 function isUnauthorized(error: unknown): boolean {
