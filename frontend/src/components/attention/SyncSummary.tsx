@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSyncLook } from '../../hooks/useSyncLook';
 import { useT } from '../../i18n';
+import { useAttentionCount } from '../../store/attention';
 import { syncNow } from '../../store/online';
 import { useSyncStatus } from '../../store/syncStatus';
 import { space } from '../../theme';
@@ -11,6 +12,8 @@ export function SyncSummary(): ReactElement {
   const t = useT();
   const { state, unsent, storageProblem } = useSyncStatus();
   const look = useSyncLook();
+  const refused = useAttentionCount();
+  const status = state === 'done' && refused > 0 ? 'restDone' : state;
   return (
     <View style={styles.summary}>
       <RowGroup>
@@ -19,7 +22,7 @@ export function SyncSummary(): ReactElement {
           hint={
             state === 'offline' && unsent > 0
               ? t('attention.status.kept', { count: unsent })
-              : t(`attention.status.${state}`)
+              : t(`attention.status.${status}`)
           }
           right={
             <IconButton icon="refresh" variant="outline" label={t('attention.syncNow')} onPress={syncNow} />

@@ -12,6 +12,7 @@ export const attention: Translation<typeof english> = {
   syncNow: 'Jetzt synchronisieren',
   status: {
     done: 'Nichts wartet auf das Senden.',
+    restDone: 'Alles andere wurde gesendet.',
     syncing: 'Änderungen werden abgeglichen.',
     waiting: 'Der Server antwortet nicht. Odomark versucht es weiter.',
     offline: 'Deine Eingaben bleiben hier und werden später gesendet.',

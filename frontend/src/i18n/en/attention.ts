@@ -9,6 +9,7 @@ export const attention = {
   syncNow: 'Sync now',
   status: {
     done: 'Nothing is waiting to be sent.',
+    restDone: 'Everything else has been sent.',
     syncing: 'Sending and fetching changes.',
     waiting: 'The server is not answering. Odomark keeps trying.',
     offline: 'What you enter is kept here and sent later.',

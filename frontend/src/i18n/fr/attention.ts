@@ -12,6 +12,7 @@ export const attention: Translation<typeof english> = {
   syncNow: 'Synchroniser',
   status: {
     done: 'Rien n’attend d’être envoyé.',
+    restDone: 'Tout le reste a été envoyé.',
     syncing: 'Envoi et réception des modifications.',
     waiting: 'Le serveur ne répond pas. Odomark continue d’essayer.',
     offline: 'Vos saisies sont conservées ici et envoyées plus tard.',
