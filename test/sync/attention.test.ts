@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { localDay } from '@odomark/core';
 import { expect, test } from 'vitest';
 import { discardHeld, intendedFields, retryHeld } from '../../frontend/src/sync/actions/attention';
 import { addPhotos } from '../../frontend/src/sync/actions/photos';
@@ -11,6 +13,7 @@ import {
   newDriver,
   newSharedCar,
   serverForThisFile,
+  service,
 } from './support';
 
 const server = serverForThisFile();
@@ -137,6 +140,39 @@ test('a corrected form resolves a refused creation, over the edits that waited b
     station: 'Harbour',
   });
   expect(phone.engine.queue.all()).toEqual([]);
+});
+
+test('correcting a refused service keeps the order of its edits and those of its linked expense', async () => {
+  const { member, car, setAccess } = await newSharedCar(server);
+  const { phone } = member;
+  await phone.setOnline(false);
+  const expenseId = randomUUID();
+  const id = await phone.add('maintenance', service(car, { expenseId }));
+  await phone.edit('maintenance', id, { workshop: 'Earlier' });
+  await phone.edit('expenses', expenseId, { station: 'Later' });
+  await setAccess('view');
+  await phone.setOnline(true);
+
+  await setAccess('edit');
+  await phone.edit('maintenance', id, { description: 'Brakes' }, { attentionId: phone.attention[0].item.id });
+  expect(await member.user.call('getMaintenance', { params: { id } })).toMatchObject({
+    workshop: 'Later',
+    description: 'Brakes',
+  });
+});
+
+test('an entry that a wrong clock dated in the future can be corrected', async () => {
+  const { user, phone } = await newDriver(server);
+  await phone.setOnline(false);
+  phone.clockErrorMs = 30 * 86_400_000;
+  const date = localDay(phone.sessions.clock.now());
+  const id = await phone.add('expenses', expense(await phone.add('vehicles', CAR), { date }));
+  await phone.setOnline(true);
+  const [{ item, hold }] = phone.attention;
+  expect(hold.problems).toEqual({ date: 'This date cannot be in the future.' });
+
+  await phone.edit('expenses', id, { date: '2024-05-02' }, { attentionId: item.id });
+  expect(await user.call('getExpense', { params: { id } })).toMatchObject({ date: '2024-05-02' });
 });
 
 test('a creation that arrived with its reply lost needs no attention when its repeat is refused', async () => {

@@ -10,7 +10,7 @@ const server = serverForThisFile();
 
 test.concurrent.each(seeds)('three phones lose nothing and end up agreeing (seed %i)', async (seed) => {
   await simulate(server, seed).catch((error) => {
-    console.error(`Seed ${seed}\n${error.diary}`);
+    console.error(`Seed ${seed}: ${error.message}\n${error.diary}`);
     throw error;
   });
 });

@@ -14,7 +14,7 @@ function describe({ device, action, entry, mark = '' }: Intent) {
   return `${device.name}'s ${action} of ${entry.kind} ${entry.id} ${mark}`;
 }
 
-function carries(item, { action, entry, field, mark }: Intent) {
+export function carries(item, { action, entry, field, mark }: Intent) {
   if (action === 'edit') return item.body?.[field] === mark;
   return item.method === METHODS[action] && item.entryId === (action.endsWith('Photo') ? mark : entry.id);
 }
@@ -78,7 +78,8 @@ function wasApplied({ intents, accepted }: World, rows, intent: Intent) {
   const { action, entry, field, mark } = intent;
   const row = rows.get(entry.id);
   const answers = accepted.filter(({ id }) => id === entry.id);
-  if (action === 'edit') return answers.some((write) => write.row?.[field] === mark);
+  if (action === 'edit')
+    return answers.some((write) => write.method === 'PATCH' && write.row[field] === mark);
   if (action === 'delete') return !row;
   if (action === 'removePhoto') return !row?.photoKeys.includes(mark);
   const deleted = !row && answers.length > 0 && intents.some((other) => deletes(other, entry));

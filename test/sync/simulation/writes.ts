@@ -6,6 +6,7 @@ import { deleteEntry, saveEntry, saveRoute } from '../../../frontend/src/sync/ac
 import { addPhotos, removePhoto } from '../../../frontend/src/sync/actions/photos';
 import type { Engine } from '../../../frontend/src/sync/engine';
 import { CAR, Killed, PHOTO, drive, expense, insurance, service } from '../support';
+import { carries } from './promises';
 import { MARKED_FIELDS, type Device, type Intent, type World } from './world';
 
 const NEW_KINDS: EntryKind[] = [
@@ -128,6 +129,12 @@ export async function attend(world: World, device: Device) {
     );
   } else if (choice === 'retry') {
     world.retried.push(item);
+    // An edit or deletion that is retried is asked for anew, so it replaces what its author wrote in between.
+    const again =
+      item.method === 'PUT'
+        ? []
+        : world.intents.filter((intent) => intent.device === device && carries(item, intent));
+    world.intents.push(...again.map((intent) => ({ ...intent })));
     await outcomeOf(device, (engine) => retryHeld(engine, item.id));
   } else {
     world.discarded.push(item, ...dependants.filter(({ kind }) => kind !== 'routes'));

@@ -30,7 +30,7 @@ export async function queueInPlaceOf(
   return item;
 }
 
-/** A creation keeps its place in the queue, ahead of the writes that depend on it. */
+/** A creation keeps its place, ahead of the writes that depend on it. The correction follows them as an edit. */
 export async function correctCreation(
   engine: Engine,
   kind: EntryKind,
@@ -46,19 +46,10 @@ export async function correctCreation(
     { id: item.entryId, updatedAt: item.updatedAt, fields: intended },
     fields,
   );
-  const corrected = { ...item, body: correction?.entry ?? intended };
-
-  // Should the first try have arrived after all, the server takes this for a repeat. So the changes follow as an edit.
-  const edits = laterEdits(held);
-  const changes = [...edits, ...(correction ? [correction] : [])];
-  const last = changes.at(-1);
-  if (last) {
-    const body = changes.reduce((all, change) => ({ ...all, ...change.body }), {});
-    await queue.put([queue.number({ ...last, body, entry: corrected.body, hold: undefined })]);
-    await queue.remove(edits);
-  }
-  await queue.put([corrected]);
-  return corrected;
+  // The creation itself changes only where its content was the trouble: the server may have it already.
+  const released = correction?.entry && hold?.code === 'invalid' ? { ...item, body: correction.entry } : item;
+  await queue.put(correction ? [queue.number(correction), released] : [released]);
+  return released;
 }
 
 /** An edit or deletion goes again as one made now, since the user has just asked for it. */
