@@ -105,6 +105,23 @@ describe.each([
   });
 });
 
+it('gives each of several users’ simultaneous writes its own answer', async () => {
+  const [other, theirs] = await ownerOfVehicle();
+  const tries = [
+    [user, on, user.id],
+    [other, on, 'not_found'],
+    [other, theirs, other.id],
+    [user, { ...on, date: future }, 'invalid'],
+  ];
+  const sent = Array.from({ length: 40 }, async (_, index) => {
+    const [sender, fields, due] = tries[index % tries.length];
+    const request = creation('Expense', fields);
+    const { body } = await sender.attempt('putExpense', request);
+    expect(body).toMatchObject(due === sender.id ? { id: request.params.id, createdBy: due } : { code: due });
+  });
+  await Promise.all(sent);
+});
+
 describe('a linked expense', () => {
   async function addLinked() {
     const fields = { cost: '180.00', currency: 'EUR', odometerKm: 52_000, workshop: 'Corner garage' };

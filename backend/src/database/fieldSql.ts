@@ -36,3 +36,12 @@ export function selectList(fields: FieldSql): string {
 export function jsonObject(fields: FieldSql): string {
   return `(SELECT row_to_json(fields) FROM (SELECT ${selectList(fields)}) fields)`;
 }
+
+/**
+ * Runs `lookup` for each `wanted.id` in an array parameter. The planner sees neither the array's length
+ * nor past the OFFSET, so it keeps one plan of index lookups instead of planning again on every call.
+ */
+export function forEachId(parameter: string, lookup: string): string {
+  return `
+    SELECT found.* FROM unnest((SELECT ${parameter}::uuid[])) wanted(id), LATERAL (${lookup} OFFSET 0) found`;
+}

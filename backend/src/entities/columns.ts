@@ -31,7 +31,7 @@ export function listOf(column: Column): Column {
 export type Synced<Row> = Row & { stamps: Stamps; seq: string };
 export const synced = { id: key, updatedAt: instant, stamps: json, seq: counter };
 
-export function columnName(field: string): string {
+function columnName(field: string): string {
   return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 

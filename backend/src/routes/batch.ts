@@ -41,12 +41,12 @@ function stepOf({ method, path, body, updatedAt, sequence }: Write, batch: Call)
 }
 
 /** Keeps the order. Each run of records is written together, and anything else by its own handler. */
-async function runSteps(steps: readonly Step[], { db, userId }: Call): Promise<Map<Step, unknown>> {
+async function runSteps(steps: readonly Step[], { db }: Call): Promise<Map<Step, unknown>> {
   const outcomes = new Map<Step, unknown>();
   const run: SentWrite<RecordKind>[] = [];
   async function writeRun(): Promise<void> {
     const sent = run.splice(0);
-    const written = sent.length > 0 ? await writeRecords(db, userId, sent) : [];
+    const written = sent.length > 0 ? await writeRecords(db, sent) : [];
     sent.forEach((step, index) => outcomes.set(step, written[index]));
   }
 

@@ -5,7 +5,7 @@ import { sentWrite, type SentWrite, type WriteRequest, type Written } from '../s
 
 type WriteHandler<Reply> = (request: WriteRequest, call: Call) => Promise<Reply>;
 
-export interface EntryWrites<Kind extends EntryKind> {
+interface EntryWrites<Kind extends EntryKind> {
   put: WriteHandler<Written<Kind>>;
   edit: WriteHandler<Written<Kind>>;
   remove: WriteHandler<void>;
@@ -14,12 +14,12 @@ export interface EntryWrites<Kind extends EntryKind> {
 /** The PUT, PATCH and DELETE handlers of one kind of entry, over the service that writes it. */
 export function entryWrites<Kind extends EntryKind>(
   kind: Kind,
-  write: (db: EntityManager, userId: string, sent: SentWrite<Kind>) => Promise<Written<Kind> | null>,
+  write: (db: EntityManager, sent: SentWrite<Kind>) => Promise<Written<Kind> | null>,
 ): EntryWrites<Kind> {
   const save =
     (method: 'PUT' | 'PATCH'): WriteHandler<Written<Kind>> =>
     async (request, call) => {
-      const row = await write(call.db, call.userId, sentWrite(kind, method, request, call));
+      const row = await write(call.db, sentWrite(kind, method, request, call));
       if (!row) throw new Refusal('deleted');
       return row;
     };
@@ -27,7 +27,7 @@ export function entryWrites<Kind extends EntryKind>(
     put: save('PUT'),
     edit: save('PATCH'),
     async remove(request, call) {
-      await write(call.db, call.userId, sentWrite(kind, 'DELETE', request, call));
+      await write(call.db, sentWrite(kind, 'DELETE', request, call));
     },
   };
 }

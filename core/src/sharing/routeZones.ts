@@ -1,6 +1,6 @@
 import { groupInto } from '../collections';
 import { FREQUENT_ZONE_ROUTES, drawZone, findZone, hiddenRadiusM, type Zone } from '../privacy/zones';
-import { METRES_PER_DEGREE, distanceM, type Position } from '../track';
+import { METRES_PER_DEGREE, distanceM, type Position, type Segment } from '../track';
 
 // Ends are looked up by bands of latitude, so that years of routes are not all measured against every zone.
 const BAND_M = 250;
@@ -35,26 +35,37 @@ export function zonesAtEnds(
   return { zones, drawn };
 }
 
-function isFrequent(zone: Zone, nearby: readonly Visit[]): boolean {
-  // A route counts toward no wider zone than its own, or one wide choice would widen every later route's.
-  const inside = nearby.filter(
-    ({ route, end }) =>
-      route.protectionRadiusM >= zone.protectionRadiusM &&
-      distanceM([zone.lat, zone.lon], end) <= hiddenRadiusM(zone),
-  );
-  if (new Set(inside.map(({ route }) => route)).size < FREQUENT_ZONE_ROUTES) return false;
+/** Leaves out the zones that lie further from a track's start than the track ever goes. */
+export function zonesInReach(zones: readonly Zone[], segments: readonly Segment[]): Zone[] {
+  const start = segments[0]?.[0];
+  if (!start) return [];
+  let furthestM = 0;
+  for (const segment of segments) {
+    for (const point of segment) furthestM = Math.max(furthestM, distanceM(start, point));
+  }
+  return zones.filter((zone) => distanceM(start, [zone.lat, zone.lon]) <= furthestM + hiddenRadiusM(zone));
+}
+
+function isFrequent(zone: Zone, bands: Map<number, Visit[]>): boolean {
+  const centre: Position = [zone.lat, zone.lon];
+  const radiusM = hiddenRadiusM(zone);
+  const routes = new Set<RouteEnds>();
   // A zone that was only ever previewed serves no route.
-  return inside.some(({ route, end }) => findZone([zone], end, route.protectionRadiusM));
+  let servesRoute = false;
+  for (let band = bandOf(zone.lat, -radiusM); band <= bandOf(zone.lat, radiusM); band++) {
+    for (const { route, end } of bands.get(band) ?? []) {
+      // A route counts toward no wider zone than its own, or one wide choice would widen every later route's.
+      if (route.protectionRadiusM < zone.protectionRadiusM || distanceM(centre, end) > radiusM) continue;
+      servesRoute ||= findZone([zone], end, route.protectionRadiusM) !== undefined;
+      if (routes.add(route).size >= FREQUENT_ZONE_ROUTES && servesRoute) return true;
+    }
+  }
+  return false;
 }
 
 /** The zones, such as home and work, in which several of a user's routes begin or end. Private routes count. */
 export function frequentZones(stored: readonly Zone[], routes: readonly RouteEnds[]): Zone[] {
   const visits = routes.flatMap((route) => route.ends.map((end) => ({ route, end })));
   const bands = groupInto(visits, ({ end }) => bandOf(end[0]));
-  return stored.filter((zone) => {
-    const reach = hiddenRadiusM(zone);
-    const first = bandOf(zone.lat, -reach);
-    const length = bandOf(zone.lat, reach) - first + 1;
-    return isFrequent(zone, Array.from({ length }, (_, step) => bands.get(first + step) ?? []).flat());
-  });
+  return stored.filter((zone) => isFrequent(zone, bands));
 }

@@ -11,7 +11,7 @@ import { checkWriteAccess, mayLinkExpense, mayLinkRoute, type Holdings } from '.
 
 export type StampedChange = EntryChange & { stamps: Stamps };
 
-export interface Decision {
+interface Decision {
   /** What to store, the write's own row first. Empty for a repeat, or for a write that lost in every field. */
   changes: StampedChange[];
   lostFields: string[];

@@ -12,7 +12,7 @@ export function groupOf(field: string): string {
 }
 
 /** Fields hold scalars and lists of scalars. */
-export function sameValue(a: unknown, b: unknown): boolean {
+function sameValue(a: unknown, b: unknown): boolean {
   if (!Array.isArray(a) || !Array.isArray(b)) return a === b;
   return a.length === b.length && a.every((item, index) => item === b[index]);
 }

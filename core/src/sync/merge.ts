@@ -20,7 +20,7 @@ export interface Stamps {
   edited?: Record<string, GroupStamp>;
 }
 
-export interface Merge<Fields> {
+interface Merge<Fields> {
   /** The part of the write to apply. Empty for a repeat. */
   accepted: Partial<Fields>;
   /** The fields in which a later edit holds another value. */

@@ -12,6 +12,8 @@ export const BLOCKED_IDS = `
   SELECT blocked_id FROM blocks WHERE blocker_id = $1
   UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = $1`;
 
+export const MEMBER_RIGHTS = `json_build_object('canRoute', can_route, 'recordsAccess', records_access)`;
+
 /** Gives core's `Relation`. */
 export function relationSql(userId: string): string {
   return `CASE WHEN ${userId} = $1 THEN 'owner' WHEN ${userId} IN (${BLOCKED_IDS}) THEN 'blocked'
@@ -19,7 +21,7 @@ export function relationSql(userId: string): string {
 }
 
 export function membershipSql(vehicleId: string): string {
-  return `(SELECT json_build_object('canRoute', can_route, 'recordsAccess', records_access) FROM members
+  return `(SELECT ${MEMBER_RIGHTS} FROM members
     WHERE user_id = $1 AND vehicle_id = ${vehicleId} AND status = 'accepted')`;
 }
 

@@ -1,7 +1,10 @@
 import { hash } from 'node:crypto';
-import { may, type Membership } from '@odomark/core';
+import { groupInto, may, type Membership } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
+import { forEachId } from '../../database/fieldSql';
 import { sql } from '../../database/sql';
+import { together } from '../../database/together';
+import { MEMBER_RIGHTS } from '../access/relations';
 import type { Scope } from './counters';
 
 /** How far one counter has got. */
@@ -20,7 +23,10 @@ export interface Heads {
   readable: Head[];
 }
 
+const USERS_PER_QUERY = 64;
+
 interface Row extends Head {
+  userId: string;
   revision: string;
   lapsed: boolean | null;
   /** Null for the user's own, and for an invite that is still pending. */
@@ -29,20 +35,19 @@ interface Row extends Head {
 }
 
 // A subscription lapses with no write, so whether it has is part of the account's version.
-const HEADS = `
-  SELECT scope, counters.id, seq::float8, eras, revision, membership, owner_id = $1 AS "isOwn",
+const OF_ONE_USER = `
+  SELECT wanted.id AS "userId", scope, id, seq::float8, eras, revision, membership, owner_id = wanted.id AS "isOwn",
     (SELECT plan_expires_at <= $2 FROM users WHERE id = owner_id) AS lapsed
   FROM (
-    SELECT 'user' AS scope, $1::uuid AS id, NULL::json AS membership
-    UNION ALL SELECT 'vehicle', id, NULL FROM vehicles WHERE owner_id = $1
-    UNION ALL SELECT 'vehicle', vehicle_id, CASE WHEN status = 'accepted'
-      THEN json_build_object('canRoute', can_route, 'recordsAccess', records_access) END
-    FROM members WHERE user_id = $1 AND status <> 'revoked'
-  ) shown JOIN change_counters counters USING (scope, id)
-  ORDER BY scope, id`;
+    SELECT 'user' AS scope, wanted.id, NULL::json AS membership
+    UNION ALL SELECT 'vehicle', id, NULL FROM vehicles WHERE owner_id = wanted.id
+    UNION ALL SELECT 'vehicle', vehicle_id, CASE WHEN status = 'accepted' THEN ${MEMBER_RIGHTS} END
+    FROM members WHERE user_id = wanted.id AND status <> 'revoked'
+  ) shown JOIN change_counters USING (scope, id)`;
 
-export async function readHeads(db: EntityManager, userId: string): Promise<Heads> {
-  const rows = await sql<Row>(db, HEADS, [userId, new Date()]);
+const HEADS = `${forEachId('$1', OF_ONE_USER)} ORDER BY scope, id`;
+
+function toHeads(rows: readonly Row[]): Heads {
   const version = rows.map(({ revision, lapsed }) => revision + lapsed).join();
   return {
     account: hash('sha256', version).slice(0, 16),
@@ -51,3 +56,11 @@ export async function readHeads(db: EntityManager, userId: string): Promise<Head
     ),
   };
 }
+
+async function readHeadsOfAll(db: EntityManager, userIds: readonly string[]): Promise<Heads[]> {
+  const rows = await sql<Row>(db, HEADS, [[...new Set(userIds)], new Date()]);
+  const byUser = groupInto(rows, ({ userId }) => userId);
+  return userIds.map((userId) => toHeads(byUser.get(userId) ?? []));
+}
+
+export const readHeads = together(readHeadsOfAll, USERS_PER_QUERY);

@@ -4,6 +4,7 @@ import {
   frequentZones,
   viewerRoute,
   zonesAtEnds,
+  zonesInReach,
   type Position,
   type Route,
   type RouteEnds,
@@ -53,9 +54,10 @@ export async function viewerVersion(
   track: Track,
 ): Promise<ViewerRoute> {
   const { own, all } = await ensureZones(db, route, track);
-  if (!route.protectionOn) return viewerRoute(decodeTrack(track.polyline), []);
-  const frequent = frequentZones(all, await sql<RouteEnds>(db, ENDS, [route.userId]));
-  return viewerRoute(decodeTrack(track.polyline), [...new Set([...own, ...frequent])]);
+  const segments = decodeTrack(track.polyline);
+  if (!route.protectionOn) return viewerRoute(segments, []);
+  const frequent = frequentZones(zonesInReach(all, segments), await sql<RouteEnds>(db, ENDS, [route.userId]));
+  return viewerRoute(segments, [...new Set([...own, ...frequent])]);
 }
 
 export function isSharedAlike(a: Route, b: Route): boolean {

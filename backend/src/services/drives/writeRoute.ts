@@ -29,10 +29,9 @@ function measured(sent: EntryWrite<'routes'>): { write: EntryWrite<'routes'>; tr
 /** Gives null for a deletion. A track is written once: a PUT to an existing route changes only its fields. */
 export function writeRoute(
   manager: EntityManager,
-  userId: string,
-  sent: SentWrite<'routes'>,
+  { userId, stamp, write: sent }: SentWrite<'routes'>,
 ): Promise<Written<'routes'> | null> {
-  const { write, track } = measured(sent.write);
+  const { write, track } = measured(sent);
   const routeId = write.id;
   const vehicleIds = write.fields?.vehicleId ? [write.fields.vehicleId] : [];
   const holder = { id: userId, revised: false };
@@ -42,7 +41,7 @@ export function writeRoute(
     await lockCounters(db, 'vehicle', vehicleIds);
     const held = await loadWorkingSet(db, userId, ['routes'], [routeId, ...vehicleIds]);
     const before = held.rowOf('routes', routeId);
-    const { changes, lostFields } = decideWrite(write, sent.stamp, held, Date.now());
+    const { changes, lostFields } = decideWrite(write, stamp, held, Date.now());
     const [change] = changes;
     if (!change) return before ? { ...before, lostFields } : null;
     if (!change.row) {

@@ -16,6 +16,7 @@ export interface WriteRequest {
 }
 
 export interface SentWrite<Kind extends EntryKind> {
+  userId: string;
   write: EntryWrite<Kind>;
   stamp: Stamp;
 }
@@ -35,6 +36,7 @@ export function sentWrite<Kind extends EntryKind>(
 ): SentWrite<Kind> {
   const { updatedAt, ...fields } = body ?? {};
   return {
+    userId: call.userId,
     write: { kind, id: params.id, method, fields: body && fields } as EntryWrite<Kind>,
     stamp: stampOf({ updatedAt, device: deviceKey(call), sequence: call.sequence ?? undefined }, Date.now()),
   };

@@ -12,7 +12,7 @@ import {
   type UserSummary,
 } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
-import { jsonObject } from '../../database/fieldSql';
+import { forEachId, jsonObject } from '../../database/fieldSql';
 import { sql } from '../../database/sql';
 import { userSummarySql } from '../access/relations';
 import { STANDING_FACTS, toStanding, type StandingFacts } from '../access/standingOn';
@@ -53,17 +53,19 @@ function heldSql(kind: EntryKind, withRow: boolean): string {
     ...(withRow && { row: jsonObject(ROW_FIELDS[kind]), stamps: 'stamps' }),
     ...((kind === 'vehicles' || kind === 'routes') && { facts: STANDING_FACTS[kind] }),
   });
-  const linked = LINKS[kind] ? `OR ${LINKS[kind]} = ANY($2)` : '';
-  return `SELECT '${kind}', id, ${held} FROM ${kind} WHERE id = ANY($2) ${linked}`;
+  const linked = LINKS[kind] ? `OR ${LINKS[kind]} = wanted.id` : '';
+  return `SELECT '${kind}', id, ${held} FROM ${kind} WHERE id = wanted.id ${linked}`;
 }
 
 const loadSql = statementPer((kindList: string) => {
   const kinds = kindList.split(',') as EntryKind[];
-  return [
-    `SELECT 'writer' AS kind, id, ${WRITER} AS held FROM users WHERE id = $1 AND deleted_at IS NULL`,
-    `SELECT kind, id, ${jsonObject({ deletedFrom: 'holder_id' })} FROM tombstones WHERE id = ANY($2)`,
+  const lookups = [
+    `SELECT kind, id, ${jsonObject({ deletedFrom: 'holder_id' })} FROM tombstones WHERE id = wanted.id`,
     ...[...new Set<EntryKind>(['vehicles', ...kinds])].map((kind) => heldSql(kind, kinds.includes(kind))),
-  ].join(' UNION ALL ');
+  ];
+  return `
+    SELECT 'writer' AS kind, id, ${WRITER} AS held FROM users WHERE id = $1 AND deleted_at IS NULL
+    UNION ALL ${forEachId('$2', lookups.join(' UNION ALL '))}`;
 });
 
 /** Reads the rows of these kinds that have, or are linked to, these ids, and the vehicles among the ids. */
@@ -75,7 +77,7 @@ export async function loadWorkingSet(
 ): Promise<WorkingSet> {
   const entries = new Map<string, Held>();
   let writer: Writer | undefined;
-  for (const { kind, id, held } of await sql<Found>(db, loadSql(kinds.join()), [userId, ids])) {
+  for (const { kind, id, held } of await sql<Found>(db, loadSql(kinds.join()), [userId, [...new Set(ids)]])) {
     if (kind === 'writer') writer = held;
     else entries.set(kind + id, { ...held, standing: held.facts && toStanding(id, held.facts) });
   }

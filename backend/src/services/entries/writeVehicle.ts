@@ -42,8 +42,7 @@ async function lockGarage(db: EntityManager, userId: string): Promise<void> {
 /** Gives null for a deletion. */
 export function writeVehicle(
   manager: EntityManager,
-  userId: string,
-  { write, stamp }: SentWrite<'vehicles'>,
+  { userId, write, stamp }: SentWrite<'vehicles'>,
 ): Promise<Written<'vehicles'> | null> {
   const { id, method } = write;
   return manager.transaction(async (db) => {
