@@ -1,6 +1,5 @@
-import { localDay } from '../calendar';
 import type { DocumentFields, ExpenseFields, MaintenanceFields, RouteFields, RouteFigures } from '../model';
-import { isWithin, type DayRange } from '../stats';
+import { drivesWithin, isWithin, type DayRange } from '../stats';
 
 export const EXPORT_CONTENTS = ['expenses', 'maintenance', 'documents', 'routes'] as const;
 export type ExportContents = (typeof EXPORT_CONTENTS)[number];
@@ -40,9 +39,7 @@ export function rowsInScope(data: ExportLists, scope: ExportScope): ExportLists 
     documents: data.documents.filter(
       (row) => isChosen(row) && row.expiryDate >= range.from && (row.startDate ?? range.from) <= range.to,
     ),
-    routes: data.routes.filter(
-      (row) => isChosen(row) && isWithin(localDay(Date.parse(row.startedAt)), range),
-    ),
+    routes: drivesWithin(data.routes.filter(isChosen), range),
   };
 }
 

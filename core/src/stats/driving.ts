@@ -11,13 +11,18 @@ export interface DrivingTotals {
 type Drive = Pick<RouteFigures, 'startedAt' | 'distanceM' | 'movingDurationS'>;
 
 /** A drive belongs to the day on which it began, by this device's clock. */
-export function drivingTotals(routes: readonly Drive[], { from, to }: DayRange): DrivingTotals {
+export function drivesWithin<Row extends Drive>(routes: readonly Row[], { from, to }: DayRange): Row[] {
   const opens = dayToDate(from, 0).getTime();
   const closes = dayToDate(plusDays(to, 1), 0).getTime();
-  const totals = { distanceM: 0, movingDurationS: 0, trips: 0 };
-  for (const { startedAt, distanceM, movingDurationS } of routes) {
+  return routes.filter(({ startedAt }) => {
     const began = Date.parse(startedAt);
-    if (began < opens || began >= closes) continue;
+    return began >= opens && began < closes;
+  });
+}
+
+export function drivingTotals(routes: readonly Drive[], range: DayRange): DrivingTotals {
+  const totals = { distanceM: 0, movingDurationS: 0, trips: 0 };
+  for (const { distanceM, movingDurationS } of drivesWithin(routes, range)) {
     totals.distanceM += distanceM;
     totals.movingDurationS += movingDurationS;
     totals.trips += 1;

@@ -1,5 +1,6 @@
 import type { Sheet } from '../cells';
 import { SPREADSHEET_NAMESPACE, stylesXml } from './styles';
+import { SharedTexts } from './texts';
 import { worksheetXml } from './worksheet';
 
 const PACKAGE = 'http://schemas.openxmlformats.org/package/2006';
@@ -38,13 +39,15 @@ function workbookXml(sheets: Sheet[]): string {
 
 /** The files inside an .xlsx archive. Sheet names are our own headings, never the user's text. */
 export function workbookParts(sheets: Sheet[]): [path: string, xml: string][] {
+  const texts = new SharedTexts();
   const inner = [
     ...sheets.map((sheet, index) => ({
       role: 'worksheet',
       path: `worksheets/sheet${index + 1}.xml`,
-      xml: worksheetXml(sheet),
+      xml: worksheetXml(sheet, texts),
     })),
     { role: 'styles', path: 'styles.xml', xml: stylesXml() },
+    { role: 'sharedStrings', path: 'sharedStrings.xml', xml: texts.xml() },
   ];
   const files = {
     '[Content_Types].xml': contentTypesXml([{ role: 'sheet.main', path: 'workbook.xml' }, ...inner]),

@@ -5,6 +5,9 @@ import { listSheet } from '../sheets';
 import { workbookParts } from './parts';
 import { summarySheet, type SummaryStyle } from './summary';
 
+// Hermes, browsers and Node all have it, and it is many times quicker than JSZip's own.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
 /** Who the workbook is for: their language and units, and the app's own words for choices. */
 export interface WorkbookReader extends Pick<SummaryStyle, 'units' | 'choiceLabel' | 'economyLabel'> {
   language: Language;
@@ -30,10 +33,9 @@ export async function exportWorkbook(
     ...EXPORT_CONTENTS.map((contents) => listSheet(contents, lists[contents], style)),
   ];
   const archive = new JSZip();
-  for (const [path, xml] of workbookParts(sheets)) archive.file(path, xml, { createFolders: false });
-  return archive.generateAsync({
-    type: 'uint8array',
-    compression: 'DEFLATE',
-    compressionOptions: { level: 1 },
-  });
+  for (const [path, xml] of workbookParts(sheets)) {
+    archive.file(path, new TextEncoder().encode(xml), { createFolders: false });
+  }
+  // Compressing in JavaScript would take twice as long as all the rest, to shrink a file of a few megabytes.
+  return archive.generateAsync({ type: 'uint8array', compression: 'STORE' });
 }

@@ -1,6 +1,6 @@
-import { xmlText } from '../../gpx/xmlText';
 import { FORMULA_LIKE, type Cell, type Sheet } from '../cells';
 import { SPREADSHEET_NAMESPACE, STYLE_INDEXES, type StyleName } from './styles';
+import type { SharedTexts } from './texts';
 
 // Widths are in characters. The padding leaves room for the indent and the filter's button.
 const COLUMN_PADDING = 7;
@@ -14,15 +14,14 @@ function address(column: number, row: number): string {
   return `${String.fromCharCode(65 + column)}${row + 1}`;
 }
 
-function textXml(text: string, at: string, style: StyleName): string {
-  // Excel reads `_x0041_` as a character code, unless its underscore is itself written as one.
-  const literal = xmlText(text).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
-  return `<c r="${at}" s="${STYLE_INDEXES[style]}" t="inlineStr"><is><t xml:space="preserve">${literal}</t></is></c>`;
+function textXml(number: number, at: string, style: StyleName): string {
+  return `<c r="${at}" s="${STYLE_INDEXES[style]}" t="s"><v>${number}</v></c>`;
 }
 
-function cellXml(cell: Cell, at: string): string {
+function cellXml(cell: Cell, at: string, texts: SharedTexts): string {
   if (!cell) return '';
-  if (typeof cell === 'string') return textXml(cell, at, FORMULA_LIKE.test(cell) ? 'guardedText' : 'text');
+  if (typeof cell === 'string')
+    return textXml(texts.numberOf(cell), at, FORMULA_LIKE.test(cell) ? 'guardedText' : 'text');
   return `<c r="${at}" s="${STYLE_INDEXES[cell.format]}"><v>${cell.value}</v></c>`;
 }
 
@@ -38,9 +37,9 @@ function columnXml(heading: string, column: number, rows: Cell[][]): string {
   return `<col min="${column + 1}" max="${column + 1}" width="${width}" customWidth="1"/>`;
 }
 
-function headingXml(heading: string, column: number, rows: Cell[][]): string {
+function headingXml(number: number, column: number, rows: Cell[][]): string {
   const headsFigures = rows.some((row) => row[column] && typeof row[column] !== 'string');
-  return textXml(heading, address(column, 0), headsFigures ? 'figureHeading' : 'heading');
+  return textXml(number, address(column, 0), headsFigures ? 'figureHeading' : 'heading');
 }
 
 function wrappedLines(cell: Cell): number {
@@ -51,21 +50,23 @@ function wrappedLines(cell: Cell): number {
 }
 
 /** LibreOffice does not grow a row for its wrapped text, so the height is given. */
-function rowXml(cells: Cell[], row: number): string {
+function rowXml(cells: Cell[], row: number, texts: SharedTexts): string {
   const lines = Math.max(...cells.map(wrappedLines));
   const height = lines > 1 ? ` ht="${Math.min(lines * LINE_HEIGHT, TALLEST_ROW)}" customHeight="1"` : '';
-  return `<row r="${row + 1}"${height}>${cells.map((cell, column) => cellXml(cell, address(column, row))).join('')}</row>`;
+  return `<row r="${row + 1}"${height}>${cells.map((cell, column) => cellXml(cell, address(column, row), texts)).join('')}</row>`;
 }
 
-export function worksheetXml({ headings, rows }: Sheet): string {
-  const header = headings.map((heading, column) => headingXml(heading, column, rows)).join('');
+export function worksheetXml({ headings, rows }: Sheet, texts: SharedTexts): string {
+  const header = headings
+    .map((heading, column) => headingXml(texts.numberOf(heading), column, rows))
+    .join('');
   const area = `A1:${address(headings.length - 1, rows.length)}`;
   return `<worksheet xmlns="${SPREADSHEET_NAMESPACE}">
 <sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
 <dimension ref="${area}"/>
 <sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
 <cols>${headings.map((heading, column) => columnXml(heading, column, rows)).join('')}</cols>
-<sheetData><row r="1">${header}</row>${rows.map((cells, index) => rowXml(cells, index + 1)).join('')}</sheetData>
+<sheetData><row r="1">${header}</row>${rows.map((cells, index) => rowXml(cells, index + 1, texts)).join('')}</sheetData>
 <autoFilter ref="${area}"/>
 <pageSetup orientation="landscape" fitToHeight="0"/>
 </worksheet>`;
