@@ -2,6 +2,14 @@ import type { Locator, Page, Route } from '@playwright/test';
 import type { TestServer, TestUser } from '../../support';
 import { API_HOST } from './chromium';
 
+/** In the page, from dev/app/remote.ts. */
+declare const odomark: {
+  signIn(email: string, code: string): Promise<void>;
+  sync(): Promise<void>;
+  openScreen(screen: string, params?: object): void;
+  setOffline(offline: boolean): void;
+};
+
 const EVERY_API_REQUEST = `http://${API_HOST}/**`;
 
 function disconnect(route: Route) {
@@ -20,7 +28,7 @@ export class Phone {
   async signIn(email: string) {
     await this.page.getByRole('textbox').first().waitFor();
     await this.server.guest.call('requestCode', { body: { email } });
-    const { code } = this.server.mail.latest(email);
+    const code = this.server.mail.latest(email)?.code ?? '';
     await this.page.evaluate((login) => odomark.signIn(login.email, login.code), { email, code });
     await this.sync();
   }

@@ -1,15 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { cleanTrack, encodeTrack, localDay, plusDays, type Fix, type Membership } from '@odomark/core';
+import {
+  cleanTrack,
+  encodeTrack,
+  localDay,
+  plusDays,
+  type EndpointName,
+  type EndpointReply,
+  type Fix,
+  type Membership,
+} from '@odomark/core';
 import { generateDrive } from '../../../dev/drives';
 import type { TestUser } from '../../support';
 
 const DAY_MS = 86_400_000;
 
-function put(user: TestUser, name, fields: object) {
-  return user.call(name, {
-    params: { id: randomUUID() },
-    body: { updatedAt: new Date().toISOString(), ...fields },
-  });
+function put<Name extends Extract<EndpointName, `put${string}`>>(user: TestUser, name: Name, fields: object) {
+  const input = { params: { id: randomUUID() }, body: { updatedAt: new Date().toISOString(), ...fields } };
+  return user.call<EndpointName>(name, input) as Promise<EndpointReply<Name>>;
 }
 
 export function seedVehicle(user: TestUser, fields = {}) {
