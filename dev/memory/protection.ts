@@ -1,9 +1,11 @@
 import {
   decodeTrack,
   frequentZones,
+  recheckTrack,
   routeEnds,
   viewerRoute,
   zonesAtEnds,
+  zonesPassed,
   type Route,
   type ViewerRoute,
 } from '@odomark/core';
@@ -12,7 +14,7 @@ import type { State } from './state';
 
 export function viewerVersion(state: State, route: Route, polyline: string): ViewerRoute {
   const user = found(state.users.get(route.userId));
-  const segments = decodeTrack(polyline);
+  const segments = recheckTrack(decodeTrack(polyline));
   const ends = routeEnds(segments);
   const { zones, drawn } = zonesAtEnds(user.zones, { ...route, ends }, Math.random);
   user.zones.push(...drawn);
@@ -20,13 +22,14 @@ export function viewerVersion(state: State, route: Route, polyline: string): Vie
     ...each,
     ends: state.tracks.get(each.id)?.ends ?? ends,
   }));
-  return viewerRoute(segments, route.protectionOn ? [...zones, ...frequentZones(user.zones, routes)] : []);
+  const frequent = frequentZones(zonesPassed(segments, user.zones), routes);
+  return viewerRoute(segments, route.protectionOn ? [...zones, ...frequent] : []);
 }
 
 export function shareRoute(state: State, route: Route, polyline: string): void {
   const track = state.tracks.get(route.id) ?? {
     polyline,
-    ends: routeEnds(decodeTrack(polyline)),
+    ends: routeEnds(recheckTrack(decodeTrack(polyline))),
     likerIds: new Set<string>(),
   };
   state.tracks.set(route.id, { ...track, view: viewerVersion(state, route, polyline) });

@@ -61,7 +61,7 @@ describe('a route', () => {
     await user.call('deleteRoute', at(earlier));
     expect(await answer(user.attempt('deleteRoute', at(earlier)))).toBe('204');
     expect(await answer(user.attempt('putRoute', creation('Route', {}, earlier.id)))).toBe('404 deleted');
-    for (const table of ['route_tracks', 'route_views']) {
+    for (const table of ['route_tracks', 'route_ends', 'route_views']) {
       expect(await server.query(`SELECT route_id FROM ${table} WHERE route_id = $1`, [earlier.id])).toEqual(
         [],
       );

@@ -1,5 +1,5 @@
 import { DocumentEntity, ExpenseEntity, MaintenanceEntity } from './records';
-import { RouteEntity, RouteTrackEntity, RouteViewEntity, ZoneEntity } from './route';
+import { RouteEntity, RouteViewEntity, ZoneEntity } from './route';
 import { BlockEntity, FriendshipEntity, LikeEntity, MemberEntity, ReportEntity } from './sharing';
 import { VehicleEntity } from './vehicle';
 
@@ -9,7 +9,6 @@ export const recordEntities = [
   MaintenanceEntity,
   DocumentEntity,
   RouteEntity,
-  RouteTrackEntity,
   RouteViewEntity,
   ZoneEntity,
   LikeEntity,

@@ -1,4 +1,4 @@
-import type { Position, Route, ViewerRoute, Visibility, Zone } from '@odomark/core';
+import type { Route, ViewerRoute, Visibility, Zone } from '@odomark/core';
 import {
   flag,
   instant,
@@ -38,15 +38,6 @@ export const RouteEntity = table<Synced<Route>>('routes', {
   protectionRadiusM: integer,
   photoKeys: listOf(uuid),
 });
-
-export const RouteTrackEntity = table<{ routeId: string; ends: Position[]; polyline: string }>(
-  'route_tracks',
-  {
-    routeId: key,
-    ends: json,
-    polyline: text,
-  },
-);
 
 interface RouteView extends ViewerRoute {
   routeId: string;

@@ -84,11 +84,20 @@ const ROUTES = `
 
   CREATE TABLE route_tracks (
     route_id uuid PRIMARY KEY REFERENCES routes ON DELETE CASCADE,
-    ends jsonb NOT NULL,
     polyline text NOT NULL
   );
   -- A coded track hardly compresses.
-  ALTER TABLE route_tracks ALTER polyline SET STORAGE EXTERNAL;`;
+  ALTER TABLE route_tracks ALTER polyline SET STORAGE EXTERNAL;
+
+  CREATE TABLE route_ends (
+    route_id uuid REFERENCES routes ON DELETE CASCADE,
+    place smallint,
+    user_id uuid NOT NULL,
+    lat double precision NOT NULL,
+    lon double precision NOT NULL,
+    PRIMARY KEY (route_id, place)
+  );
+  CREATE INDEX route_ends_near ON route_ends (user_id, lat) INCLUDE (lon, route_id);`;
 
 function recordTable(name: string, day: string, columns: string): string {
   return `
@@ -162,7 +171,8 @@ export class Entries1799000001000 implements MigrationInterface {
 
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(`
-      DROP TABLE documents, maintenance, expenses, route_tracks, routes, vehicles, tombstones, change_counters;
+      DROP TABLE documents, maintenance, expenses, route_ends, route_tracks, routes;
+      DROP TABLE vehicles, tombstones, change_counters;
       DROP FUNCTION add_change_counter CASCADE;
     `);
   }

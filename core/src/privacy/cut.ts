@@ -1,13 +1,18 @@
 import { distanceM, METRES_PER_DEGREE, offsetM, type Point, type Position, type Segment } from '../track';
 import { hiddenRadiusM, type Zone } from './zones';
 
+const STRETCH_POINTS = 32;
+
+function spans(zone: Zone, south: number, north: number): boolean {
+  const reach = hiddenRadiusM(zone) / METRES_PER_DEGREE;
+  return south <= zone.lat + reach && north >= zone.lat - reach;
+}
+
 /** Whether any part of the straight line between two points, its ends included, lies in the zone. */
 function touches(zone: Zone, from: Point, to: Point): boolean {
-  const radiusM = hiddenRadiusM(zone);
-  const reach = radiusM / METRES_PER_DEGREE;
-  if (Math.min(from[0], to[0]) > zone.lat + reach || Math.max(from[0], to[0]) < zone.lat - reach)
-    return false;
+  if (!spans(zone, Math.min(from[0], to[0]), Math.max(from[0], to[0]))) return false;
 
+  const radiusM = hiddenRadiusM(zone);
   const centre: Position = [zone.lat, zone.lon];
   if (distanceM(centre, from) <= radiusM || distanceM(centre, to) <= radiusM) return true;
 
@@ -18,17 +23,47 @@ function touches(zone: Zone, from: Point, to: Point): boolean {
   return along > 0 && along < 1 && Math.hypot(start.x + along * step.x, start.y + along * step.y) <= radiusM;
 }
 
+/** Visits each leg with the zones at the latitudes of its stretch, as no other can touch it. */
+function forEachLeg(
+  segment: Segment,
+  zones: readonly Zone[],
+  visit: (from: Point, to: Point, near: readonly Zone[]) => void,
+): void {
+  for (let start = 0; start < segment.length - 1; start += STRETCH_POINTS) {
+    const stretch = segment.slice(start, start + STRETCH_POINTS + 1);
+    const lats = stretch.map((point) => point[0]);
+    const [south, north] = [Math.min(...lats), Math.max(...lats)];
+    const near = zones.filter((zone) => spans(zone, south, north));
+    let from: Point | undefined;
+    for (const to of stretch) {
+      if (from) visit(from, to, near);
+      from = to;
+    }
+  }
+}
+
+/** The zones that some leg of the track touches. */
+export function zonesPassed(segments: readonly Segment[], zones: readonly Zone[]): Zone[] {
+  const passed = new Set<Zone>();
+  for (const segment of segments) {
+    forEachLeg(segment, zones, (from, to, near) => {
+      for (const zone of near) if (!passed.has(zone) && touches(zone, from, to)) passed.add(zone);
+    });
+  }
+  return [...passed];
+}
+
 /** Keeps only the legs that stay clear of every zone. Each gap starts a new segment, so no line spans it. */
 export function cutZones(segments: readonly Segment[], zones: readonly Zone[]): readonly Segment[] {
   if (zones.length === 0) return segments;
   const pieces: Point[][] = [];
   for (const segment of segments) {
-    let piece: Point[] = [];
-    for (const point of segment) {
-      const previous = piece.at(-1);
-      if (previous && zones.some((zone) => touches(zone, previous, point))) piece = [];
-      if (piece.push(point) === 2) pieces.push(piece);
-    }
+    let piece: Point[] | null = null;
+    forEachLeg(segment, zones, (from, to, near) => {
+      if (near.some((zone) => touches(zone, from, to))) piece = null;
+      else if (piece) piece.push(to);
+      else pieces.push((piece = [from, to]));
+    });
   }
   return pieces;
 }

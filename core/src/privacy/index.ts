@@ -1,2 +1,3 @@
+export { zonesPassed } from './cut';
 export * from './viewerRoute';
-export { drawZone, findZone, FREQUENT_ZONE_ROUTES, routeEnds, type Zone } from './zones';
+export { drawZone, findZone, FREQUENT_ZONE_ROUTES, hiddenRadiusM, routeEnds, type Zone } from './zones';

@@ -1,8 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { drawZone, findZone, routeEnds, viewerRoute } from '.';
+import { drawZone, findZone, routeEnds, viewerRoute, zonesPassed } from '.';
 import { PROTECTION_RADII_M } from '../model';
-import { cleanTrack, decodeTrack, distanceM, routeFigures, travel, wrapLongitude } from '../track';
+import {
+  cleanTrack,
+  decodeTrack,
+  distanceM,
+  recheckTrack,
+  routeFigures,
+  travel,
+  wrapLongitude,
+} from '../track';
 
 const START = Date.UTC(2026, 4, 1, 8, 20);
 const HOME = [48, 11];
@@ -82,7 +90,7 @@ describe('zones', () => {
 
   test('a bad first fix does not draw the zone away from the true start', () => {
     const [segment] = straight(2000);
-    expect(routeEnds([[[49, 11, null, START - 2000], ...segment]])[0]).toEqual(HOME);
+    expect(routeEnds(recheckTrack([[[49, 11, null, START - 2000], ...segment]]))[0]).toEqual(HOME);
   });
 });
 
@@ -139,6 +147,21 @@ describe('what a viewer gets', () => {
           .slice(1)
           .filter((to, index) => nearest(ends, to) - distanceM(points[index], to) > 2 * given.radiusM);
         expect(clear.filter(([lat, lon]) => !shown.has(`${lat} ${lon}`))).toEqual([]);
+      }),
+      RUNS,
+    );
+  });
+
+  test('the zones that a track passes are just those that would cut it', () => {
+    fc.assert(
+      fc.property(outing, ({ from, legs }) => {
+        const track = route(from, [[0, 40], ...legs]);
+        const zones = track[0]
+          .filter((_, index) => index % 8 === 0)
+          .map((point, index) => zoneAt(travel(point, index, 300 + 40 * index)));
+        const { polyline } = viewerRoute(track, []);
+        const cutting = zones.filter((zone) => viewerRoute(track, [zone]).polyline !== polyline);
+        expect(new Set(zonesPassed(track, zones))).toEqual(new Set(cutting));
       }),
       RUNS,
     );

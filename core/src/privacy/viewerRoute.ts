@@ -1,7 +1,6 @@
 import type { RouteFigures } from '../model';
-import { encodeTrack, type Point, type Segment } from '../track';
+import { encodeTrack, type CheckedTrack, type Point, type Segment } from '../track';
 import { measureTrack, thumbnailLine } from '../track/figures';
-import { recheckTrack } from '../track/recorder';
 import { cutZones } from './cut';
 import type { Zone } from './zones';
 
@@ -18,8 +17,7 @@ function whollyHidden(track: readonly Segment[]): ViewerRoute {
 }
 
 /** A route as anyone but its owner gets it. Without protection there are no zones, and still no times. */
-export function viewerRoute(segments: readonly Segment[], zones: readonly Zone[]): ViewerRoute {
-  const track = recheckTrack(segments);
+export function viewerRoute(track: CheckedTrack, zones: readonly Zone[]): ViewerRoute {
   const visible = cutZones(track, zones);
   if (visible.length === 0) return whollyHidden(track);
   return {

@@ -1,6 +1,5 @@
-import { distanceM, travel, type Place, type Position, type Segment } from '../track';
+import { distanceM, travel, type CheckedTrack, type Place, type Position } from '../track';
 import { badTrack } from '../track/codec';
-import { recheckTrack } from '../track/recorder';
 
 // As shares of the protection radius R. An end lies at most 0.5 R from its zone's centre, so a zone
 // of 1.5 R hides everything within R of that end and nothing beyond 2 R.
@@ -22,8 +21,7 @@ export function hiddenRadiusM(zone: Zone): number {
   return zone.protectionRadiusM * HIDDEN_WITHIN;
 }
 
-export function routeEnds(segments: readonly Segment[]): [start: Position, end: Position] {
-  const track = recheckTrack(segments);
+export function routeEnds(track: CheckedTrack): [start: Position, end: Position] {
   const start = track[0]?.[0];
   const end = track.at(-1)?.at(-1);
   if (!start || !end) throw badTrack();

@@ -1,6 +1,6 @@
 import { groupInto } from '../collections';
 import { FREQUENT_ZONE_ROUTES, drawZone, findZone, hiddenRadiusM, type Zone } from '../privacy/zones';
-import { METRES_PER_DEGREE, distanceM, type Position, type Segment } from '../track';
+import { METRES_PER_DEGREE, distanceM, type Position } from '../track';
 
 // Ends are looked up by bands of latitude, so that years of routes are not all measured against every zone.
 const BAND_M = 250;
@@ -33,17 +33,6 @@ export function zonesAtEnds(
     return zone;
   });
   return { zones, drawn };
-}
-
-/** Leaves out the zones that lie further from a track's start than the track ever goes. */
-export function zonesInReach(zones: readonly Zone[], segments: readonly Segment[]): Zone[] {
-  const start = segments[0]?.[0];
-  if (!start) return [];
-  let furthestM = 0;
-  for (const segment of segments) {
-    for (const point of segment) furthestM = Math.max(furthestM, distanceM(start, point));
-  }
-  return zones.filter((zone) => distanceM(start, [zone.lat, zone.lon]) <= furthestM + hiddenRadiusM(zone));
 }
 
 function isFrequent(zone: Zone, bands: Map<number, Visit[]>): boolean {

@@ -5,7 +5,7 @@ import { recheckTrack } from './recorder';
 import { TRACK_RULES } from './rules';
 import { simplifyTrack } from './simplify';
 import { tallyOf } from './tally';
-import type { Fix, Point, Segment } from './types';
+import type { CheckedTrack, Fix, Point, Segment } from './types';
 
 const THUMBNAIL_POINTS = 100;
 
@@ -38,9 +38,12 @@ export function measureTrack(segments: readonly Segment[]): Omit<RouteFigures, '
   };
 }
 
-export function routeFigures(segments: readonly Segment[]): RouteFigures {
-  const track = recheckTrack(segments);
+export function trackFigures(track: CheckedTrack): RouteFigures {
   return { ...measureTrack(track), thumbnail: encodeTrack(thumbnailLine(track)) };
+}
+
+export function routeFigures(segments: readonly Segment[]): RouteFigures {
+  return trackFigures(recheckTrack(segments));
 }
 
 /** Such a route is more often a slip of the thumb than a drive, so saving it asks first. */

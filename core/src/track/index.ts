@@ -1,10 +1,10 @@
 export { decodeTrack, encodeTrack } from './codec';
-export { averageSpeedKmh, currentSpeedKmh, isShortRoute, routeFigures } from './figures';
+export { averageSpeedKmh, currentSpeedKmh, isShortRoute, routeFigures, trackFigures } from './figures';
 export * from './geo';
 export * from './liveTrack';
 export * from './pieces';
 export * from './profile';
-export { cleanTrack, isAccurate } from './recorder';
+export { cleanTrack, isAccurate, recheckTrack } from './recorder';
 export * from './simplify';
 export type { TrackTotals } from './tally';
 export * from './types';

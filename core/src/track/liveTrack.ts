@@ -27,7 +27,7 @@ export class LiveTrack {
 
   add(fixes: readonly Fix[]): TrackProgress {
     const arrived = this.held.concat(fixes);
-    const ordered = inOrder(arrived);
+    const ordered = inOrder(arrived, (fix) => fix.t);
     const newest = ordered.splice(-REORDERED_FIXES);
     const stillHeld = new Set(newest);
     this.held = arrived.filter((fix) => stillHeld.delete(fix));

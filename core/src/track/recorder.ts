@@ -1,10 +1,10 @@
 import { Chain, CONVINCING_FIXES } from './chain';
 import { storablePoint } from './codec';
 import { areDaysApart, inOrder } from './order';
-import { wholeTrack, type TrackPiece } from './pieces';
+import type { TrackPiece } from './pieces';
 import { TRACK_RULES } from './rules';
 import { tallyOf, type Tally, type TrackTotals } from './tally';
-import type { Fix, Point, Segment } from './types';
+import type { CheckedTrack, Fix, Point, Segment } from './types';
 
 export function isAccurate({ accuracyM }: Fix): boolean {
   return accuracyM === null || accuracyM <= TRACK_RULES.worstAccuracyM;
@@ -61,7 +61,7 @@ export class TrackRecorder {
   }
 
   addAll(fixes: readonly Fix[]): void {
-    for (const fix of inOrder(fixes)) this.add(fix);
+    for (const fix of inOrder(fixes, ({ t }) => t)) this.add(fix);
   }
 
   add(fix: Fix): void {
@@ -115,21 +115,30 @@ export class TrackRecorder {
   }
 }
 
-/** Puts raw fixes, a list for each stretch between pauses, through the recording rules. */
-export function cleanTrack(stretches: readonly (readonly Fix[])[]): Segment[] {
+function replay<Stretch>(
+  stretches: readonly Stretch[],
+  record: (recorder: TrackRecorder, stretch: Stretch) => void,
+): Segment[] {
   const recorder = new TrackRecorder();
-  for (const fixes of stretches) {
-    recorder.addAll(fixes);
+  for (const stretch of stretches) {
+    record(recorder, stretch);
     recorder.endSegment();
   }
-  return wholeTrack([recorder.takeSettled()]);
+  return recorder.takeSettled().filter((segment) => segment.length > 0);
 }
 
-function asFix([lat, lon, alt, t]: Point): Fix {
-  return { lat, lon, alt, t, accuracyM: null, speedMps: null };
+/** Puts raw fixes, a list for each stretch between pauses, through the recording rules. */
+export function cleanTrack(stretches: readonly (readonly Fix[])[]): Segment[] {
+  return replay(stretches, (recorder, fixes) => recorder.addAll(fixes));
+}
+
+function asFix(point: Point): Fix {
+  return { lat: point[0], lon: point[1], alt: point[2], t: point[3], accuracyM: null, speedMps: null };
 }
 
 /** Holds a track from elsewhere to the recording rules. One that they made comes back unchanged. */
-export function recheckTrack(segments: readonly Segment[]): Segment[] {
-  return cleanTrack(segments.map((segment) => segment.map(asFix)));
+export function recheckTrack(segments: readonly Segment[]): CheckedTrack {
+  return replay(segments, (recorder, segment) => {
+    for (const point of inOrder(segment, (each) => each[3])) recorder.add(asFix(point));
+  }) as CheckedTrack;
 }

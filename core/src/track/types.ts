@@ -18,3 +18,8 @@ export type Position = readonly [lat: number, lon: number];
 
 /** A position or a point. */
 export type Place = readonly [lat: number, lon: number, ...rest: unknown[]];
+
+declare const checked: unique symbol;
+
+/** A track that has been held to the recording rules. Only `recheckTrack` makes one. */
+export type CheckedTrack = Segment[] & { readonly [checked]: true };

@@ -1,11 +1,12 @@
 import { servedToViewer, type ProtectionRadius, type RouteDetail, type ViewerRoute } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
-import { RouteTrackEntity, RouteViewEntity } from '../../entities/route';
+import { RouteViewEntity } from '../../entities/route';
 import { VehicleEntity } from '../../entities/vehicle';
 import { requireRight } from '../access/standingOn';
 import { lockCounters } from '../changes/counters';
 import { viewerVersion } from './protection';
 import { readRoute } from './readRoutes';
+import { readTrack } from './tracks';
 
 async function viewOf(
   db: EntityManager,
@@ -20,7 +21,7 @@ async function viewOf(
   }
   // Zones drawn here are kept, so that sharing at this radius later gives just what was previewed.
   const protection = radiusM ? { ...route, protectionOn: true, protectionRadiusM: radiusM } : route;
-  return viewerVersion(db, protection, await db.findOneByOrFail(RouteTrackEntity, { routeId: route.id }));
+  return viewerVersion(db, protection, await readTrack(db, route.id));
 }
 
 /** The user's own route as its widest audience is served it: strangers if it is public, otherwise friends. */

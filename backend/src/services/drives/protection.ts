@@ -1,26 +1,20 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import {
-  decodeTrack,
   frequentZones,
   viewerRoute,
   zonesAtEnds,
-  zonesInReach,
-  type Position,
+  zonesPassed,
   type Route,
-  type RouteEnds,
   type ViewerRoute,
   type Zone,
 } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
 import { sql } from '../../database/sql';
 import { RouteViewEntity, ZoneEntity } from '../../entities/route';
+import { endsNear, type Track } from './tracks';
+import { withTrack } from './withTrack';
 
 // Everything here needs the user's counter locked, or two routes from one driveway could each draw a zone.
-
-export interface Track {
-  ends: Position[];
-  polyline: string;
-}
 
 type Protection = Pick<Route, 'userId' | 'protectionOn' | 'protectionRadiusM'>;
 
@@ -28,24 +22,21 @@ const RANDOM_STEPS = 2 ** 47;
 
 const ZONES = `
   SELECT lat, lon, protection_radius_m AS "protectionRadiusM" FROM protection_zones WHERE user_id = $1`;
-const ENDS = `
-  SELECT ends, protection_radius_m AS "protectionRadiusM"
-  FROM routes JOIN route_tracks ON route_id = id WHERE user_id = $1`;
 
 function unguessable(): number {
   return randomInt(RANDOM_STEPS) / RANDOM_STEPS;
 }
 
-/** The zones at a track's ends, drawn and stored where there is none yet, and all of the user's. */
+/** The zones at a track's ends, drawn and stored where there is none yet, and the user's others. */
 async function ensureZones(
   db: EntityManager,
   { userId, protectionRadiusM }: Protection,
   { ends }: Track,
-): Promise<{ own: Zone[]; all: Zone[] }> {
+): Promise<{ own: Zone[]; others: Zone[] }> {
   const stored = await sql<Zone>(db, ZONES, [userId]);
   const { zones, drawn } = zonesAtEnds(stored, { ends, protectionRadiusM }, unguessable);
   for (const zone of drawn) await db.insert(ZoneEntity, { ...zone, id: randomUUID(), userId });
-  return { own: zones, all: [...stored, ...drawn] };
+  return { own: zones, others: stored.filter((zone) => !zones.includes(zone)) };
 }
 
 export async function viewerVersion(
@@ -53,11 +44,12 @@ export async function viewerVersion(
   route: Protection,
   track: Track,
 ): Promise<ViewerRoute> {
-  const { own, all } = await ensureZones(db, route, track);
-  const segments = decodeTrack(track.polyline);
-  if (!route.protectionOn) return viewerRoute(segments, []);
-  const frequent = frequentZones(zonesInReach(all, segments), await sql<RouteEnds>(db, ENDS, [route.userId]));
-  return viewerRoute(segments, [...new Set([...own, ...frequent])]);
+  const { own, others } = await ensureZones(db, route, track);
+  return withTrack(track.polyline, async (points) => {
+    if (!route.protectionOn) return viewerRoute(points, []);
+    const passed = zonesPassed(points, others);
+    return viewerRoute(points, [...own, ...frequentZones(passed, await endsNear(db, route.userId, passed))]);
+  });
 }
 
 export function isSharedAlike(a: Route, b: Route): boolean {

@@ -1,37 +1,30 @@
-import {
-  decideWrite,
-  decodeTrack,
-  routeEnds,
-  routeFigures,
-  type EntryWrite,
-  type Route,
-} from '@odomark/core';
+import { decideWrite, routeEnds, trackFigures, type EntryWrite, type Route } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
-import { RouteTrackEntity } from '../../entities/route';
 import { lockCounters } from '../changes/counters';
 import type { SentWrite, Written } from '../entries/sentWrite';
 import { deleteRows, storeRows } from '../entries/storeRows';
 import { loadWorkingSet } from '../entries/workingSet';
 import { discardPhotosOf } from '../photos/discard';
-import { isSharedAlike, shareRoute, type Track } from './protection';
+import { isSharedAlike, shareRoute } from './protection';
+import { readTrack, storeTrack, type Track } from './tracks';
+import { withTrack } from './withTrack';
 
 /** Parts a PUT from its track, and gives it the figures that the track yields. */
-function measured(sent: EntryWrite<'routes'>): { write: EntryWrite<'routes'>; track?: Track } {
+async function measured(sent: EntryWrite<'routes'>): Promise<{ write: EntryWrite<'routes'>; track?: Track }> {
   if (sent.method !== 'PUT') return { write: sent };
   const { polyline, ...fields } = sent.fields as typeof sent.fields & { polyline: string };
-  const segments = decodeTrack(polyline);
-  return {
-    write: { ...sent, fields: { ...fields, ...routeFigures(segments) } },
-    track: { polyline, ends: routeEnds(segments) },
-  };
+  return withTrack(polyline, (points) => ({
+    write: { ...sent, fields: { ...fields, ...trackFigures(points) } },
+    track: { polyline, ends: routeEnds(points) },
+  }));
 }
 
 /** Gives null for a deletion. A track is written once: a PUT to an existing route changes only its fields. */
-export function writeRoute(
+export async function writeRoute(
   manager: EntityManager,
   { userId, stamp, write: sent }: SentWrite<'routes'>,
 ): Promise<Written<'routes'> | null> {
-  const { write, track } = measured(sent);
+  const { write, track } = await measured(sent);
   const routeId = write.id;
   const vehicleIds = write.fields?.vehicleId ? [write.fields.vehicleId] : [];
   const holder = { id: userId, revised: false };
@@ -53,10 +46,10 @@ export function writeRoute(
     const route = change.row as Route;
     await storeRows(db, 'routes', holder, [{ ...route, stamps: change.stamps }]);
     if (!before && track) {
-      await db.insert(RouteTrackEntity, { ...track, routeId });
+      await storeTrack(db, route, track);
       await shareRoute(db, route, track);
     } else if (before && !isSharedAlike(before, route)) {
-      await shareRoute(db, route, await db.findOneByOrFail(RouteTrackEntity, { routeId }));
+      await shareRoute(db, route, await readTrack(db, routeId));
     }
     return { ...route, lostFields };
   });
