@@ -66,7 +66,9 @@ export class Disk {
           const uri = await read(this.files, name);
           return uri === null
             ? null
-            : new Blob([Buffer.from(uri.split(',')[1], 'base64')], { type: 'image/jpeg' });
+            : new Blob([new Uint8Array(Buffer.from(uri.replace(/^.*,/, ''), 'base64'))], {
+                type: 'image/jpeg',
+              });
         },
         list: async (folder) => inFolder(folder).map((name) => name.slice(folder.length + 1)),
         remove: async (name) => {
