@@ -9,3 +9,12 @@ export function groupInto<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) 
   }
   return groups;
 }
+
+/** Works out the value of each key once. */
+export function remembering<Key, Value>(valueOf: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    if (!known.has(key)) known.set(key, valueOf(key));
+    return known.get(key) as Value;
+  };
+}

@@ -1,3 +1,4 @@
+import { remembering } from '../../collections';
 import type { Language } from '../../model';
 import { HEADINGS } from '../headings';
 import { distinctNames, EXPORT_CONTENTS, rowsInScope, type ExportData, type ExportScope } from '../selection';
@@ -22,6 +23,7 @@ export async function exportWorkbook(
   const { default: JSZip } = await import('jszip');
   const style: SummaryStyle = {
     ...reader,
+    choiceLabel: remembering(reader.choiceLabel),
     headings: HEADINGS[reader.language],
     vehicleNames: distinctNames(data.vehicles),
     distanceUnits: [reader.units.distanceUnit],

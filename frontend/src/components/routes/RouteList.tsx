@@ -1,8 +1,9 @@
 import type { Route } from '@odomark/core';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStretch } from '../../hooks/useStretch';
 import { useT } from '../../i18n';
 import { useLoaded, useRoutes } from '../../store/entries';
 import { syncNow } from '../../store/online';
@@ -28,6 +29,8 @@ export function RouteList({ shown, filter, onFilter }: RouteListProps): ReactEle
   const isLoaded = useLoaded('routes');
   const hasRoutes = useRoutes().length > 0;
   const [refreshing, setRefreshing] = useState(false);
+  const { count, growingFrom } = useStretch();
+  const given = useMemo(() => shown.slice(0, count), [shown, count]);
 
   function refresh(): void {
     setRefreshing(true);
@@ -56,7 +59,8 @@ export function RouteList({ shown, filter, onFilter }: RouteListProps): ReactEle
     <>
       {isLoaded && <SnapshotTaker />}
       <FlashList
-        data={shown}
+        data={given}
+        {...growingFrom(given.length)}
         renderItem={renderRoute}
         keyExtractor={keyOf}
         contentContainerStyle={styles.list}

@@ -1,6 +1,6 @@
-import { isFill, per100Km, type ConsumptionInterval, type Expense } from '@odomark/core';
+import { isFill, type Expense } from '@odomark/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useFormat } from '../../../format';
 import { useT } from '../../../i18n';
 import { CATEGORY_LOOKS } from '../../../theme';
@@ -10,11 +10,11 @@ import { RecordCard } from '../records/RecordCard';
 
 interface ExpenseCardProps {
   expense: Expense;
-  /** The full-to-full stretch that this fill ends. */
-  interval: ConsumptionInterval | undefined;
+  /** Per 100 km, over the full-to-full stretch that this fill ends. */
+  consumption: number | null;
 }
 
-function FillMarks({ expense, interval }: ExpenseCardProps): ReactElement {
+function FillMarks({ expense, consumption }: ExpenseCardProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const { amount, currency, quantity, quantityUnit: unit } = expense;
@@ -30,14 +30,17 @@ function FillMarks({ expense, interval }: ExpenseCardProps): ReactElement {
       )}
       {!expense.fullTank && <Tag label={t('expenses.partial')} />}
       {expense.missedFill && <Tag label={t('expenses.afterMissed')} />}
-      {interval && unit && (
-        <Pill tone="green" icon="speedometer" label={format.economy(per100Km([interval]), unit).text} />
+      {consumption !== null && unit && (
+        <Pill tone="green" icon="speedometer" label={format.economy(consumption, unit).text} />
       )}
     </>
   );
 }
 
-export function ExpenseCard({ expense, interval }: ExpenseCardProps): ReactElement {
+export const ExpenseCard = memo(function ExpenseCard({
+  expense,
+  consumption,
+}: ExpenseCardProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
@@ -55,7 +58,7 @@ export function ExpenseCard({ expense, interval }: ExpenseCardProps): ReactEleme
       figure={<Text variant="subheading">{format.money(expense.amount, expense.currency)}</Text>}
       marks={
         isFill(expense) ? (
-          <FillMarks expense={expense} interval={interval} />
+          <FillMarks expense={expense} consumption={consumption} />
         ) : (
           expense.maintenanceId !== null && <Tag icon="link" label={t('maintenance.title')} />
         )
@@ -63,4 +66,4 @@ export function ExpenseCard({ expense, interval }: ExpenseCardProps): ReactEleme
       onOpen={() => navigation.navigate('ExpenseForm', { vehicleId, id })}
     />
   );
-}
+});

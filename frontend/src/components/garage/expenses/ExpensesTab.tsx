@@ -1,6 +1,7 @@
 import {
   consumptionSeries,
   groupInto,
+  per100Km,
   totalsByCurrency,
   type ConsumptionInterval,
   type Expense,
@@ -76,7 +77,10 @@ export function ExpensesTab({ vehicle }: ExpensesTabProps): ReactElement {
       renderHeading={({ id, rows }) => (
         <ListHeading title={format.month(`${id}-01`)} total={format.moneyList(totalsByCurrency(rows))} />
       )}
-      renderRow={(expense) => <ExpenseCard expense={expense} interval={intervals.get(expense)} />}
+      renderRow={(expense) => {
+        const interval = intervals.get(expense);
+        return <ExpenseCard expense={expense} consumption={interval ? per100Km([interval]) : null} />;
+      }}
       onAdd={add}
     />
   );

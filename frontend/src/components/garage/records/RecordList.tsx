@@ -1,7 +1,8 @@
 import type { RecordKind, Vehicle } from '@odomark/core';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStretch } from '../../../hooks/useStretch';
 import { useT } from '../../../i18n';
 import { useLoaded, useRecords } from '../../../store/entries';
 import { syncNow } from '../../../store/online';
@@ -31,9 +32,6 @@ interface RecordListProps<Row> {
 
 type Item<Row> = { id: string } & ({ type: 'heading'; group: RecordGroup<Row> } | { type: 'row'; row: Row });
 
-// The list lays out every item that it is given, so it gets ten years of them a stretch at a time.
-const STRETCH = 60;
-
 function firstItems<Row extends { id: string }>(
   groups: readonly RecordGroup<Row>[],
   count: number,
@@ -54,7 +52,7 @@ export function RecordList<Row extends { id: string }>(props: RecordListProps<Ro
   const isEmpty = useRecords(kind, vehicle.id).length === 0;
   const mayWrite = useMay(vehicle, 'writeRecords');
   const refresh = useAction(syncNow);
-  const [count, setCount] = useState(STRETCH);
+  const { count, growingFrom } = useStretch();
   const items = useMemo(() => firstItems(groups, count), [groups, count]);
   const add = { label: t(`${kind}.add`), icon: 'add', onPress: props.onAdd } as const;
 
@@ -94,8 +92,7 @@ export function RecordList<Row extends { id: string }>(props: RecordListProps<Ro
         ListEmptyComponent={props.noMatch}
         // A record that was just added belongs in view, not above the top edge.
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => setCount(items.length + STRETCH)}
-        onEndReachedThreshold={2}
+        {...growingFrom(items.length)}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
         keyboardShouldPersistTaps="handled"
