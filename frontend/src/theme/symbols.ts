@@ -2,7 +2,7 @@ import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ExpenseCategory, VehicleKind, Visibility } from '@odomark/core';
 import type { Tone } from './palettes';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Ionicons.glyphMap | 'motorbike';
 
 export const CATEGORY_LOOKS: Record<ExpenseCategory, { icon: IconName; tone: Tone }> = {
   fuel: { icon: 'water', tone: 'brand' },
@@ -21,4 +21,4 @@ export const VISIBILITY_LOOKS: Record<Visibility, { icon: IconName; tone: Tone }
   public: { icon: 'earth', tone: 'green' },
 };
 
-export const VEHICLE_ICONS: Record<VehicleKind, IconName> = { car: 'car-sport', motorbike: 'bicycle' };
+export const VEHICLE_ICONS: Record<VehicleKind, IconName> = { car: 'car-sport', motorbike: 'motorbike' };
