@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useFormat } from '../../format';
+import { currencyName } from '../../format/currencyName';
+import { currentLanguage } from '../../i18n';
+import type { Option } from '../ui';
 import { SelectField } from './SelectField';
 import type { FieldProps } from './useField';
 
@@ -14,11 +17,22 @@ const OTHERS = `AED AFN ALL AMD AOA ARS AWG AZN BAM BBD BDT BGN BHD BIF BMD BND 
   UYU UZS VES VND VUV WST XAF XCD XCG XOF XPF YER ZAR ZMW ZWG`;
 const CURRENCIES = `${COMMON} ${OTHERS}`.split(/\s+/);
 
+function currencyOption(code: string): Option<string> {
+  return {
+    value: code,
+    label: code,
+    // Naming them all is too slow for a form's first frame, so it waits until the list opens.
+    get hint(): string {
+      return currencyName(code, currentLanguage());
+    },
+  };
+}
+
 export function CurrencyField<Values extends FieldValues>(
   props: FieldProps<Values> & { onChange?(currency: string): void },
 ): ReactElement {
   const { defaultCurrency } = useFormat();
   const chosen: string | null = useWatch({ control: props.control, name: props.name });
   const codes = new Set([chosen ?? defaultCurrency, defaultCurrency, ...CURRENCIES]);
-  return <SelectField {...props} options={[...codes].map((code) => ({ value: code, label: code }))} />;
+  return <SelectField {...props} options={[...codes].map(currencyOption)} />;
 }

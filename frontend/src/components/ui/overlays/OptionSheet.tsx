@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { searchable } from '../../../format/searchable';
 import { useT } from '../../../i18n';
 import { radius, space, themedStyles } from '../../../theme';
 import { Icon } from '../Icon';
@@ -24,8 +25,8 @@ export function OptionSheet({ sheet, request, onChoose }: OptionSheetProps): Rea
   const [query, setQuery] = useState('');
   const { title, message, options } = request;
   const isChoice = request.value !== undefined;
-  const sought = query.trim().toLowerCase();
-  const found = options.filter(({ label, hint = '' }) => `${label} ${hint}`.toLowerCase().includes(sought));
+  const sought = searchable(query.trim());
+  const found = options.filter(({ label, hint = '' }) => searchable(`${label} ${hint}`).includes(sought));
   const search = options.length > MOST_WITHOUT_SEARCH && (
     <SearchBox label={t('common.search')} value={query} onChange={setQuery} />
   );
