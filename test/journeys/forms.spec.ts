@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, seedRoute, seedVehicle, test } from './support';
 
 // A browser shows no keyboard, so a lower window stands for the room that one leaves.
 const ABOVE_KEYBOARD = { width: 390, height: 420 };
@@ -8,6 +8,27 @@ test('Next moves through the typed fields in reading order', async ({ phone: { p
   for (const name of ['Model', 'Name', 'Odometer', 'Year', 'Plate']) {
     await page.keyboard.press('Enter');
     await expect(page.getByRole('textbox', { name })).toBeFocused();
+  }
+});
+
+test('the last field of a form does not offer Next', async ({ user, openPhone }) => {
+  const { id: vehicleId } = await seedVehicle(user);
+  const route = await seedRoute(user);
+  const phone = await openPhone(user);
+  const forms = {
+    VehicleForm: { id: vehicleId },
+    ExpenseForm: { vehicleId },
+    MaintenanceForm: { vehicleId },
+    DocumentForm: { vehicleId },
+    RouteForm: { id: route.id },
+  };
+  for (const [screen, params] of Object.entries(forms)) {
+    await phone.open(screen, params);
+    const last = phone.page.getByRole('textbox').last();
+    await expect(last).toBeVisible();
+    await expect(last, screen).not.toHaveAttribute('enterkeyhint', 'next');
+    await phone.page.getByRole('button', { name: 'Close', exact: true }).click();
+    await expect(last).toBeHidden();
   }
 });
 

@@ -70,6 +70,7 @@ export function InviteSheet({ vehicleId, visible, onClose }: InviteSheetProps): 
           icon="at"
           autoCapitalize="none"
           autoCorrect={false}
+          returnKeyType="done"
         />
       )}
       <RightsFields control={form.control} />

@@ -23,7 +23,13 @@ export function RouteFormFields({ control }: FieldsProps): ReactElement {
   );
   return (
     <>
-      <TextField control={control} name="title" label={t('routes.form.title')} selectTextOnFocus />
+      <TextField
+        control={control}
+        name="title"
+        label={t('routes.form.title')}
+        returnKeyType="done"
+        selectTextOnFocus
+      />
       <SelectField
         control={control}
         name="vehicleId"

@@ -54,6 +54,7 @@ export function LeadTimesField({ control }: LeadTimesFieldProps): ReactElement {
           name="otherLead"
           label={t('documents.leads.other')}
           unit={t('documents.leads.unit')}
+          returnKeyType="done"
           whole
           optional
         />

@@ -90,6 +90,7 @@ export function MaintenanceForm({ draft }: DraftProps<'maintenance'>): ReactElem
               name="repeatMonths"
               label={t('maintenance.field.repeatMonths')}
               unit={t('maintenance.field.monthsUnit')}
+              returnKeyType="done"
               whole
             />
           </FieldRow>

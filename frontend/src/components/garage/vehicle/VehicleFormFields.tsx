@@ -62,6 +62,7 @@ export function VehicleFormFields({ control, saved }: VehicleFormFieldsProps): R
             name="plate"
             label={t('garage.field.plate')}
             autoCapitalize="characters"
+            returnKeyType="done"
             autoCorrect={false}
           />
         </FieldRow>
