@@ -16,6 +16,14 @@ import { expect, seedExpense, seedMember, seedVehicle, test } from './support';
 
 const expenseOf = (page: Page, amount: string) => button(page, new RegExp(`€${amount}`));
 
+async function signInAgain(page: Page, server, { email }) {
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'Send code').click();
+  await field(page, 'Code').waitFor();
+  await field(page, 'Code').fill(server.mail.latest(email).code);
+  await expect(button(page, 'Synced')).toBeVisible();
+}
+
 async function amountsOnServer(user, { id }) {
   const { items } = await user.call('listExpenses', { params: { id }, query: {} });
   return items.map(({ amount }) => Number(amount)).sort();
@@ -88,12 +96,29 @@ test('a sign-in that expires with a full queue loses nothing', async ({ user, op
   await page.reload();
   await expect(page.getByText('3 unsent changes are safe on this phone.')).toBeVisible();
 
-  await field(page, 'E-mail').fill(user.email);
-  await button(page, 'Send code').click();
-  await field(page, 'Code').waitFor();
-  await field(page, 'Code').fill(server.mail.latest(user.email).code);
-  await expect(button(page, 'Synced')).toBeVisible();
+  await signInAgain(page, server, user);
   expect(await amountsOnServer(await server.signIn(user.email), car)).toEqual([41, 42, 43]);
+});
+
+test('a sign-in that expires under a half-typed form waits for it to be saved', async ({
+  user,
+  openPhone,
+  server,
+}) => {
+  const car = await seedVehicle(user);
+  const phone = await openPhone(user);
+  const { page } = phone;
+  await button(page, 'Fill up: Golf').click();
+  await fillIn(page, { Total: 44 });
+  await server.endSignIns(user.email);
+  await phone.sync();
+
+  await fillIn(page, { Quantity: 25 });
+  await saveForm(page);
+  await expect(page.getByText('1 unsent change is safe on this phone.')).toBeVisible();
+
+  await signInAgain(page, server, user);
+  expect(await amountsOnServer(await server.signIn(user.email), car)).toEqual([44]);
 });
 
 test('edit rights revoked while the editor is offline lead to Needs attention', async ({

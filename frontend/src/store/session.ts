@@ -1,5 +1,6 @@
 import { Refusal, type Language, type SocialProvider } from '@odomark/core';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { useEffect } from 'react';
 import type { StoreReceipt } from '../device/billing';
 import { services } from '../device/services';
 import * as profile from '../sync/actions/profile';
@@ -20,6 +21,11 @@ const time: DeviceTime = {
 
 export function useSession<Value>(select: (session: SessionView) => Value): Value {
   return useLive(select);
+}
+
+/** While `needed`, the end of a sign-in does not lead to Sign-in, so what is on screen can still be saved. */
+export function useSessionHold(needed: boolean): void {
+  useEffect(() => (needed ? useLive.getState().sessions?.hold() : undefined), [needed]);
 }
 
 export async function restoreSession(): Promise<void> {

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { t } from '../../i18n';
+import { useSessionHold } from '../../store/session';
 import { confirm } from '../ui';
 
 export function confirmDiscard(): Promise<boolean> {
@@ -18,6 +19,7 @@ export function useUnsavedGuard(unsaved: boolean, saving: boolean): () => void {
   const navigation = useNavigation();
   const lifted = useRef(false);
 
+  useSessionHold(unsaved || saving);
   usePreventRemove(unsaved || saving, async ({ data }) => {
     if (lifted.current || (!saving && (await confirmDiscard()))) navigation.dispatch(data.action);
   });

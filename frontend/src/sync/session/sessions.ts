@@ -37,6 +37,8 @@ export class Sessions {
   readonly clock: Clock;
   private readonly lock = new Mutex();
   private foreground = true;
+  private holds = 0;
+  private heldExpiry: (() => void) | undefined;
 
   constructor(private readonly env: Environment) {
     this.clock = new Clock(env);
@@ -88,6 +90,21 @@ export class Sessions {
     this.engine?.exchange.setForeground(active);
   }
 
+  /** Until released, a sign-in that ends leaves its engine open to take writes. Returns the release. */
+  hold(): () => void {
+    this.holds += 1;
+    return () => {
+      this.holds -= 1;
+      this.expireUnlessHeld();
+    };
+  }
+
+  private expireUnlessHeld(): void {
+    if (this.holds > 0) return;
+    this.heldExpiry?.();
+    this.heldExpiry = undefined;
+  }
+
   private async resume(): Promise<void> {
     const [secret, [expiredText]] = await Promise.all([
       this.env.secret.read(),
@@ -111,7 +128,12 @@ export class Sessions {
         .catch(() => undefined);
     const connection: Connection = new Connection(this.env, this.clock, session, {
       renewed: (renewed) => whileCurrent(() => this.env.secret.write(JSON.stringify(renewed))),
-      ended: () => void whileCurrent((engine) => this.expire(engine)),
+      ended: () => {
+        connection.close();
+        if (this.engine?.connection !== connection) return;
+        this.heldExpiry = () => void whileCurrent((engine) => this.expire(engine));
+        this.expireUnlessHeld();
+      },
     });
     const engine = await openEngine(this.env, this.clock, connection);
     this.store.setState({ status: 'signedIn', expired: null, newAccount, engine });
