@@ -85,6 +85,32 @@ test('any two of quantity, price and total give the third, and a typed quantity 
   await expect(field(page, 'Quantity')).toHaveValue('36');
 });
 
+test('a price typed in pence, as the pump shows it, is read as pence', async ({ user, openPhone }) => {
+  await seedVehicle(user);
+  const { page } = await openPhone(user, { locale: 'en-GB' });
+  await button(page, 'Fill up: Golf').click();
+
+  await fillIn(page, { Total: '56.76', 'Price per L': '141.9' });
+  await expect(field(page, 'Quantity')).toHaveValue('40');
+  await expect(page.getByText('Read as £1.419')).toBeVisible();
+
+  await button(page, 'Currency, GBP').click();
+  await page.getByRole('dialog').getByLabel('Search').fill('icelandic krona');
+  await choice(page, 'ISK Icelandic króna · kr').click();
+  await expect(field(page, 'Quantity')).toHaveValue('0.4');
+  await expect(page.getByText('Read as')).toBeHidden();
+});
+
+test('a free charge is refused with the way to keep the consumption right', async ({ user, openPhone }) => {
+  await seedVehicle(user, { fuelType: 'electric' });
+  const { page } = await openPhone(user);
+  await button(page, /^Charge/).click();
+  await fillIn(page, { Quantity: '40', Total: '0,00' });
+  await expect(page.getByText('If it was free')).toBeHidden();
+  await button(page, 'Save').click();
+  await expect(page.getByText('If it was free')).toContainText('“I missed a charge before this”');
+});
+
 test('partial fills, missed fills, fills with no reading and a day entered backwards', async ({
   user,
   openPhone,

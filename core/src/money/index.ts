@@ -1,3 +1,4 @@
 export * from './amounts';
 export * from './currency';
+export * from './pumpPrice';
 export * from './typedNumber';

@@ -42,6 +42,9 @@ export const expenses: Translation<typeof english> = {
     full: 'Bis zum üblichen Stand geladen',
     missed: 'Davor fehlt ein Ladevorgang',
   },
+  priceReadAs: 'Das sind {{price}}',
+  freeFill:
+    'War es kostenlos? Lass den Eintrag weg und aktiviere beim nächsten Mal „{{missed}}“. So bleibt der Verbrauch richtig.',
   missedHint: 'Diese Strecke zählt nicht zum Verbrauch.',
   saved: 'Ausgabe gespeichert',
 };

@@ -38,6 +38,9 @@ export const expenses = {
     full: 'Charged to the usual level',
     missed: 'I missed a charge before this',
   },
+  priceReadAs: 'Read as {{price}}',
+  freeFill:
+    'If it was free, leave it out and turn on “{{missed}}” next time. Your consumption then stays right.',
   missedHint: 'Leaves this stretch out of consumption.',
   saved: 'Expense saved',
 } as const;

@@ -42,6 +42,9 @@ export const expenses: Translation<typeof english> = {
     full: 'Chargé au niveau habituel',
     missed: 'J’ai oublié une recharge avant celle-ci',
   },
+  priceReadAs: 'Soit {{price}}',
+  freeFill:
+    'Si c’était gratuit, ne le notez pas et activez « {{missed}} » la prochaine fois. Votre consommation restera juste.',
   missedHint: 'Exclut cette distance de la consommation.',
   saved: 'Dépense enregistrée',
 };

@@ -1,12 +1,13 @@
 import type { Vehicle } from '@odomark/core';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useFormat } from '../../../format';
 import { useT } from '../../../i18n';
 import { ChoiceField, CurrencyField, FieldRow, NumberField, SwitchField } from '../../form';
 import type { ExpenseValues } from './expenseValues';
-import { figureDecimals, followerOf, workOut, type Figure } from './fillFigures';
+import { convertedPrice, figureDecimals, followerOf, workOut, type Figure } from './fillFigures';
 import type { FillCategory } from './fills';
+import { FreeFillNotice } from './FreeFillNotice';
 
 interface FillFieldsProps {
   form: UseFormReturn<ExpenseValues>;
@@ -22,13 +23,24 @@ export function FillFields({ form, category, vehicle }: FillFieldsProps): ReactE
   const { control } = form;
   const [currency, quantityUnit] = useWatch({ control, name: ['currency', 'quantityUnit'] });
   const workedOut = useRef<Figure | null>(form.getValues('unitPrice') ? 'unitPrice' : null);
+  const [priceHint, setPriceHint] = useState<string>();
   const unit = format.quantityLabel(quantityUnit);
 
   function update(figure: Figure): void {
     const text = workOut(figure, form.getValues(), format);
-    if (text === '' && figure !== workedOut.current) return;
-    workedOut.current = text === '' ? null : figure;
-    form.setValue(figure, text, { shouldDirty: true, shouldValidate: true });
+    if (text !== '' || figure === workedOut.current) {
+      workedOut.current = text === '' ? null : figure;
+      form.setValue(figure, text, { shouldDirty: true, shouldValidate: true });
+    }
+    setPriceHint(explainPrice());
+  }
+
+  function explainPrice(): string | undefined {
+    const converted = workedOut.current !== 'unitPrice' && convertedPrice(form.getValues(), format);
+    if (!converted) return undefined;
+    const chosen = form.getValues('currency');
+    const price = format.money(converted, chosen, figureDecimals('unitPrice', chosen));
+    return t('expenses.priceReadAs', { price });
   }
 
   function follow(edited: Figure): void {
@@ -45,6 +57,7 @@ export function FillFields({ form, category, vehicle }: FillFieldsProps): ReactE
         label={label}
         unit={suffix}
         decimals={decimals}
+        hint={name === 'unitPrice' ? priceHint : undefined}
         onChangeText={() => follow(name)}
       />
     );
@@ -56,6 +69,7 @@ export function FillFields({ form, category, vehicle }: FillFieldsProps): ReactE
         {figureField('quantity', t('expenses.field.quantity'), unit)}
         {figureField('amount', t('expenses.field.total'), currency)}
       </FieldRow>
+      <FreeFillNotice control={control} category={category} />
       <FieldRow>
         {figureField('unitPrice', t('expenses.field.unitPrice', { unit }))}
         <CurrencyField

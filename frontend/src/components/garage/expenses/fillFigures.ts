@@ -1,11 +1,19 @@
-import { currencyDecimals, fillQuantity, fillTotal, fillUnitPrice, parseTypedNumber } from '@odomark/core';
+import {
+  currencyDecimals,
+  fillQuantity,
+  fillTotal,
+  fillUnitPrice,
+  parseTypedNumber,
+  priceFromCents,
+  type QuantityUnit,
+} from '@odomark/core';
 import type { Format } from '../../../format';
 
 /** In the order in which they give way: consumption rests on the quantity, so a typed one is never replaced. */
 const FIGURES = ['unitPrice', 'amount', 'quantity'] as const;
 
 export type Figure = (typeof FIGURES)[number];
-type TypedFill = Record<Figure | 'currency', string>;
+type TypedFill = Record<Figure | 'currency', string> & { quantityUnit: QuantityUnit };
 
 export function figureDecimals(figure: Figure, currency: string): number {
   if (figure === 'quantity') return 3;
@@ -20,13 +28,25 @@ export function followerOf(edited: Figure, fill: TypedFill, workedOut: Figure | 
   );
 }
 
+function read(figure: Figure, fill: TypedFill, { decimalMark }: Format): string | null {
+  const decimals = figureDecimals(figure, fill.currency);
+  const { value } = parseTypedNumber(fill[figure], { decimalMark, decimals });
+  return value && Number(value) > 0 ? value : null;
+}
+
+/** What the price comes to, where it was typed in pence or cents. */
+export function convertedPrice(fill: TypedFill, format: Format): string | null {
+  const price = read('unitPrice', fill, format);
+  return price && priceFromCents(price, fill.currency, fill.quantityUnit);
+}
+
 /** One figure from the other two, as text for its field. Empty until both are numbers above 0. */
-export function workOut(figure: Figure, fill: TypedFill, { decimalMark, editable }: Format): string {
+export function workOut(figure: Figure, fill: TypedFill, format: Format): string {
   const { currency } = fill;
-  const [unitPrice, amount, quantity] = FIGURES.map((name) => {
-    const { value } = parseTypedNumber(fill[name], { decimalMark, decimals: figureDecimals(name, currency) });
-    return Number(value) > 0 ? value : null;
-  });
+  const { editable } = format;
+  const unitPrice = convertedPrice(fill, format) ?? read('unitPrice', fill, format);
+  const amount = read('amount', fill, format);
+  const quantity = read('quantity', fill, format);
   if (figure === 'amount' && quantity && unitPrice) return editable(fillTotal(quantity, unitPrice, currency));
   if (figure === 'unitPrice' && amount && quantity)
     return editable(fillUnitPrice(amount, quantity, currency));
