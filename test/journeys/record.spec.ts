@@ -137,6 +137,33 @@ for (const [name, interrupt] of Object.entries({
   });
 }
 
+test('a screen that crashes in mid-drive does not stop the recording', async ({ user, openPhone }) => {
+  const phone = await openPhone(user, { ...withGeolocation, mayCrash: true });
+  const { page } = phone;
+  const fixes = countryRoad();
+  await startDrive(page);
+  await driveAlong(page, fixes.slice(0, 20));
+
+  // With no number formatting, the next live figure throws as it is drawn.
+  const fault = await page.evaluateHandle(() => {
+    const { prototype } = Intl.NumberFormat;
+    const format = Object.getOwnPropertyDescriptor(prototype, 'format');
+    delete prototype.format;
+    return { mend: () => void Object.defineProperty(prototype, 'format', format) };
+  });
+  await driveAlong(page, fixes.slice(20, 40));
+  await expect(page.getByRole('heading', { name: 'This screen hit a problem' })).toBeVisible();
+
+  await fault.evaluate(({ mend }) => mend());
+  await tap(page, 'Try again');
+  await driveAlong(page, fixes.slice(40));
+  await stopAndSave(page, 'Unbroken');
+
+  const [route] = await routesOnServer(phone);
+  const { polyline } = await user.call('getRoute', { params: { id: route.id } });
+  expect(decodeTrack(polyline)).toEqual(cleanTrack([fixes]));
+});
+
 test('a stopped drive waits through a reload, offline, and is saved once', async ({ user, openPhone }) => {
   const phone = await openPhone(user, withGeolocation);
   const { page } = phone;
