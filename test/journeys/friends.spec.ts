@@ -136,3 +136,15 @@ test('the feed says when it is offline, and comes back with the connection', asy
   await phone.setOffline(false);
   await expect(page.getByText('Nothing shared yet')).toBeVisible();
 });
+
+test('Friends asks a new user for a name, until they have chosen one', async ({ phone: { page, user } }) => {
+  const username = user.username.replace('driver', 'rider');
+  await button(page, 'Close').click();
+  await openFriends(page);
+  await button(page, 'Choose a username').click();
+  await field(page, 'Username').fill(username);
+  await button(page, 'Save').click();
+
+  await expect(page.getByText(`tell your friends yours: ${username}`)).toBeVisible();
+  await expect(page.getByText('Choose a username')).toBeHidden();
+});

@@ -58,6 +58,10 @@ test('an invite link takes a place, survives sign-in, and the member can leave',
   const { page } = guest;
   await guest.signIn(`guest-${user.id}@example.com`);
   await button(page, 'Accept').click();
+  await expect(vehicleCard(page, 'Golf')).toBeVisible();
+  await page.goto(path);
+  await expect(page.getByText('the vehicle is in your garage')).toBeVisible();
+  await button(page, 'Go to Garage').click();
   await openVehicle(page, 'Golf');
   await button(page, 'Leave this vehicle').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Leave this vehicle' }).click();

@@ -1,6 +1,7 @@
 export * from './check';
 export * from './choices';
 export * from './fields';
+export * from './givenUsername';
 export * from './friendship';
 export * from './kinds';
 export * from './limits';

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { UsernamePrompt } from '../../src/components/profile/UsernamePrompt';
 import { FoundUsers } from '../../src/components/social/FoundUsers';
 import { FriendLists } from '../../src/components/social/FriendLists';
 import { Screen, SearchBox } from '../../src/components/ui';
@@ -22,6 +23,7 @@ export function FriendsScreen(): ReactElement {
     <Screen back title={t('social.friends')}>
       <SearchBox label={t('social.search')} value={typed} onChange={setTyped} />
       {search ? <FoundUsers search={search} /> : <FriendLists />}
+      <UsernamePrompt />
     </Screen>
   );
 }

@@ -13,19 +13,20 @@ export function InviteScreen({ navigation, route: { params } }: ScreenProps<'Inv
   const shared = useShared('getInvite', { params });
   const invitation = shared.data;
   const isOwn = invitation?.owner.id === ownId;
+  const showGarage = (): void => navigation.popTo('Tabs', { screen: 'Garage' });
+  const advice = {
+    text: t('members.usedLink'),
+    action: { label: t('garage.gone.action'), onPress: showGarage },
+  };
   return (
     <Screen back title={t('members.invitation')}>
-      {!invitation && <NotLoaded {...shared} />}
+      {!invitation && <NotLoaded {...shared} advice={advice} />}
       {invitation && isOwn && (
         <EmptyState icon="link-outline" title={invitation.vehicleName} message={t('members.ownLink')} />
       )}
       {invitation && !isOwn && (
         <>
-          <InvitationCard
-            invitation={invitation}
-            inviteKey={params}
-            onAnswered={() => navigation.popTo('Tabs', { screen: 'Garage' })}
-          />
+          <InvitationCard invitation={invitation} inviteKey={params} onAnswered={showGarage} />
           <Text color="muted">{t('members.invitationHint')}</Text>
         </>
       )}

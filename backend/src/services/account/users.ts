@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { Refusal } from '@odomark/core';
+import { Refusal, givenUsername } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
 import { UserEntity, type User } from '../../entities/user';
 
@@ -9,7 +9,7 @@ export interface FoundAccount {
 }
 
 export function randomUsername(): string {
-  return `driver${randomInt(1_000_000, 10_000_000)}`;
+  return givenUsername(randomInt(1_000_000, 10_000_000));
 }
 
 /** The account with this verified address, which is made if there is none. */

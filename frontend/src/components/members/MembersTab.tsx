@@ -4,6 +4,7 @@ import { useT } from '../../i18n';
 import { useMembers, usePlan } from '../../store/account';
 import { now } from '../../store/clock';
 import { useMay } from '../../store/vehicles';
+import { UsernamePrompt } from '../profile/UsernamePrompt';
 import { Button, EmptyState, ScreenScroll, Section, Text, showUpgradePrompt } from '../ui';
 import { InviteSheet } from './InviteSheet';
 import { MemberCard } from './MemberCard';
@@ -53,6 +54,7 @@ export function MembersTab({ vehicle }: MembersTabProps): ReactElement {
           </Text>
         </>
       )}
+      <UsernamePrompt />
       <InviteSheet vehicleId={vehicle.id} visible={inviting} onClose={() => setInviting(false)} />
     </ScreenScroll>
   );

@@ -17,7 +17,8 @@ export const members: Translation<typeof english> = {
   invited: 'Einladung gesendet.',
   shareText: 'Nutze „{{vehicle}}“ mit mir in Odomark:',
   routesAccess: 'Fahrten aufzeichnen',
-  routesHint: 'Die Person kann eigene Fahrten mit diesem Fahrzeug aufzeichnen. Deine sieht sie nicht.',
+  routesHint:
+    'Die Person kann eigene Fahrten mit diesem Fahrzeug aufzeichnen. Deine privaten Fahrten bleiben privat.',
   recordsAccess: 'Zugriff auf Einträge',
   recordsHint: 'Ausgaben, Wartung, Dokumente und Statistik.',
   can: { route: 'Fahrten aufzeichnen', view: 'Einträge ansehen', edit: 'Einträge bearbeiten' },
@@ -37,6 +38,7 @@ export const members: Translation<typeof english> = {
   invitesYou: '{{name}} lädt dich ein zu',
   invitationHint:
     'Ein geteiltes Fahrzeug zählt nicht zu deinem Limit. Fahrten, die du damit aufzeichnest, gehören dir, und private sieht niemand sonst.',
+  usedLink: 'Hast du sie selbst angenommen, steht das Fahrzeug in deiner Garage.',
   ownLink: 'Das ist dein eigener Einladungslink. Sende ihn an die Person, die du einladen möchtest.',
   joined: '{{vehicle}} steht jetzt in deiner Garage.',
   yourRights: '{{name}} erlaubt dir',

@@ -10,6 +10,8 @@ export const profile: Translation<typeof english> = {
     remove: 'Foto entfernen',
   },
   username: {
+    given: 'Andere kennen dich bisher nur als {{name}}.',
+    choose: 'Namen wählen',
     label: 'Benutzername',
     edit: 'Benutzernamen ändern',
     hint: 'Unter diesem Namen finden dich Freunde. 3 bis 20 Zeichen.',

@@ -13,7 +13,7 @@ export const members = {
   invited: 'Invitation sent.',
   shareText: 'Join me on “{{vehicle}}” in Odomark:',
   routesAccess: 'Routes access',
-  routesHint: 'They can record their own routes on this vehicle. They do not see yours.',
+  routesHint: 'They can record their own routes on this vehicle. Your private routes stay private.',
   recordsAccess: 'Records access',
   recordsHint: 'Expenses, maintenance, documents and stats.',
   can: { route: 'Record routes', view: 'View records', edit: 'Edit records' },
@@ -33,6 +33,7 @@ export const members = {
   invitesYou: '{{name}} invites you to',
   invitationHint:
     'A shared vehicle does not count toward your own limit. Routes that you record on it stay yours, and private ones stay hidden from its owner.',
+  usedLink: 'If it was you who accepted it, the vehicle is in your garage.',
   ownLink: 'This is your own invite link. Send it to the person you want to invite.',
   joined: '{{vehicle}} is now in your Garage.',
   yourRights: '{{name}} lets you',

@@ -7,6 +7,8 @@ export const profile = {
     remove: 'Remove photo',
   },
   username: {
+    given: 'Others know you only as {{name}}.',
+    choose: 'Choose a username',
     label: 'Username',
     edit: 'Edit username',
     hint: 'Friends find you by this name. 3 to 20 characters.',

@@ -10,6 +10,8 @@ export const profile: Translation<typeof english> = {
     remove: 'Retirer la photo',
   },
   username: {
+    given: 'Les autres ne vous connaissent que sous le nom {{name}}.',
+    choose: 'Choisir un nom',
     label: 'Nom d’utilisateur',
     edit: 'Modifier le nom',
     hint: 'Vos amis vous trouvent grâce à ce nom. De 3 à 20 caractères.',
