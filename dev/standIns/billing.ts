@@ -3,7 +3,9 @@ import { getProfile } from '@odomark/frontend/src/store/account';
 import { create } from 'zustand';
 import type { DevTools } from '../app/devBackend';
 
-const PRODUCT: StoreProduct = { id: 'odomark.gtr.monthly', price: '€2.99', period: 'month' };
+// A store writes its prices for the device's locale.
+const price = new Intl.NumberFormat(undefined, { style: 'currency', currency: 'EUR' }).format(2.99);
+const PRODUCT: StoreProduct = { id: 'odomark.gtr.monthly', price, period: 'month' };
 
 /** How the next purchase ends. The dev panel sets it. */
 export const usePurchaseResult = create<Pick<PurchaseResult, 'outcome'>>(() => ({ outcome: 'success' }));

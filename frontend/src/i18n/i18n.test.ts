@@ -67,3 +67,7 @@ test.each([
     );
   expect(placeholders(translated)).toEqual(placeholders(en));
 });
+
+test('French punctuation cannot wrap to a line of its own', () => {
+  expect(texts(fr).filter(([, text]) => / [?:!;»]|« /.test(text))).toEqual([]);
+});

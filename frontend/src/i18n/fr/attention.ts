@@ -53,7 +53,7 @@ export const attention: Translation<typeof english> = {
     make: 'Marque',
     model: 'Modèle',
     year: 'Année',
-    plate: 'Immatriculation',
+    plate: 'Plaque',
     fuelType: 'Énergie',
     odometerKm: 'Compteur',
     profileVisibility: 'Visibilité',

@@ -20,7 +20,7 @@ export const common: Translation<typeof english> = {
   optional: 'facultatif',
   pending: 'En attente',
   openSettings: 'Ouvrir les réglages',
-  tabs: { Record: 'Enregistrer', Routes: 'Trajets', Garage: 'Garage', Profile: 'Profil' },
+  tabs: { Record: 'Rouler', Routes: 'Trajets', Garage: 'Garage', Profile: 'Profil' },
   badge: {
     drive: 'trajet en cours',
     invitations_one: '{{count}} invitation en attente',

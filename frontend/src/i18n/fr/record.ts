@@ -36,7 +36,7 @@ export const record: Translation<typeof english> = {
     foregroundOnly: {
       title: 'Autorisez la position en permanence',
       message:
-        'Odomark n’a accès à votre position que lorsqu’il est ouvert : un trajet s’arrêterait avec l’écran. Dans les réglages, autorisez-la en permanence.',
+        'Odomark n’a accès à votre position que lorsqu’il est ouvert : un trajet s’arrêterait avec l’écran. Dans les réglages, autorisez-la en permanence.',
     },
     approximate: {
       title: 'Activez la position précise',
@@ -65,17 +65,17 @@ export const record: Translation<typeof english> = {
     title: 'Lecture du stockage impossible',
     message: 'Odomark doit vérifier s’il reste un trajet non enregistré avant d’en démarrer un autre.',
   },
-  nothingRecorded: 'Aucune position GPS n’a été reçue : il n’y a rien à enregistrer.',
+  nothingRecorded: 'Aucune position GPS n’a été reçue : il n’y a rien à enregistrer.',
   save: {
     title: 'Enregistrer le trajet',
     saved: 'Trajet enregistré',
     photosFailed: 'Le trajet est enregistré, mais pas ses photos. {{reason}}',
     short: {
-      title: 'Enregistrer ce court trajet ?',
+      title: 'Enregistrer ce court trajet ?',
       message: 'Il ne fait que {{distance}} en {{duration}}.',
       confirm: 'Enregistrer quand même',
     },
-    discard: { title: 'Abandonner ce trajet ?', message: 'Sa trace sera supprimée définitivement.' },
+    discard: { title: 'Abandonner ce trajet ?', message: 'Sa trace sera supprimée définitivement.' },
   },
   suggestedTitle: {
     car: {

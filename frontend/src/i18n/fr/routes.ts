@@ -36,7 +36,7 @@ export const routes: Translation<typeof english> = {
     zoomOut: 'Zoom arrière',
     recentre: 'Recentrer la carte',
     expand: 'Ouvrir la carte en plein écran',
-    hidden: 'Tout le trajet se trouve dans une zone protégée : il n’a donc pas de carte.',
+    hidden: 'Tout le trajet se trouve dans une zone protégée : il n’a donc pas de carte.',
     outlineOnly: 'Voici le tracé simplifié. La trace complète et l’altitude n’ont pas pu être chargées.',
   },
   elevation: {
@@ -59,7 +59,7 @@ export const routes: Translation<typeof english> = {
     hint: 'Masque le départ et l’arrivée aux autres.',
     radius: 'Masquer au moins',
     hides:
-      'Les autres ne voient rien à moins de {{radius}} du départ, de l’arrivée ou des lieux où vos trajets commencent ou finissent souvent. Cela masque une maison, pas un quartier : à la campagne, choisissez une distance plus grande. Le titre et les photos ne sont pas masqués.',
+      'Les autres ne voient rien à moins de {{radius}} du départ, de l’arrivée ou des lieux où vos trajets commencent ou finissent souvent. Cela masque une maison, pas un quartier : à la campagne, choisissez une distance plus grande. Le titre et les photos ne sont pas masqués.',
     exposed: 'Les autres verront exactement où ce trajet commence et finit, peut-être chez vous.',
     on: 'Protégé · {{radius}}',
     off: 'Non protégé',
@@ -67,7 +67,7 @@ export const routes: Translation<typeof english> = {
   preview: {
     title: 'Ce que voient les autres',
     hint: 'Vérifiez la carte et les chiffres qu’ils reçoivent.',
-    private: 'Ce trajet est privé : personne ne le voit. Si vous le partagez, il apparaîtra ainsi.',
+    private: 'Ce trajet est privé : personne ne le voit. Si vous le partagez, il apparaîtra ainsi.',
     protected: 'Les parties masquées sont exclues de la carte et de tous les chiffres.',
     waitingTitle: 'En attente de synchronisation',
     waitingMessage: 'L’aperçu s’affichera une fois ce trajet et ses dernières modifications envoyés.',
@@ -75,8 +75,8 @@ export const routes: Translation<typeof english> = {
   exportGpx: { label: 'Exporter en GPX', hint: 'La trace entière, avec le départ, l’arrivée et les heures.' },
   remove: {
     label: 'Supprimer le trajet',
-    title: 'Supprimer ce trajet ?',
-    message: '« {{title}} » et ses photos seront supprimés définitivement de tous vos appareils.',
+    title: 'Supprimer ce trajet ?',
+    message: '« {{title}} » et ses photos seront supprimés définitivement de tous vos appareils.',
     done: 'Trajet supprimé',
   },
 };

@@ -43,7 +43,7 @@ export const transfer: Translation<typeof english> = {
     backwards: 'La période se termine avant de commencer.',
     emptyTitle: 'Rien à exporter pour l’instant',
     emptyMessage:
-      'Ajoutez un véhicule : vous pourrez exporter ici ses dépenses, son entretien, ses documents et ses trajets.',
+      'Ajoutez un véhicule : vous pourrez exporter ici ses dépenses, son entretien, ses documents et ses trajets.',
   },
   import: {
     title: 'Importer',
@@ -89,7 +89,7 @@ export const transfer: Translation<typeof english> = {
       answers: 'Répondez aux questions pour voir l’aperçu.',
       nothing: 'Ce fichier n’apporte rien de nouveau.',
     },
-    done: 'Import terminé : {{what}}',
+    done: 'Import terminé : {{what}}',
     doneRecords: 'Tout est enregistré sur ce téléphone et se synchronise comme vos autres entrées.',
     doneRoutes: 'Les trajets importés restent privés tant que vous ne les partagez pas.',
     show: 'Afficher',
@@ -121,10 +121,10 @@ export const transfer: Translation<typeof english> = {
   },
   questions: {
     title: 'Ce que le fichier ne dit pas',
-    example: 'La ligne {{line}} contient « {{example}} ».',
+    example: 'La ligne {{line}} contient « {{example}} ».',
     unnamedVehicle: 'Sans nom',
     labels: {
-      vehicle: 'Quel véhicule du fichier ?',
+      vehicle: 'Quel véhicule du fichier ?',
       dateOrder: 'Les dates commencent par',
       decimalMark: 'Séparateur décimal',
       price: 'Le prix est',
@@ -163,8 +163,8 @@ export const transfer: Translation<typeof english> = {
   leftOut: {
     title: 'Non repris ({{total, number}})',
     line: 'Ligne {{line}}',
-    rows_one: '{{count, number}} ligne non reprise : voir en bas de page.',
-    rows_other: '{{count, number}} lignes non reprises : voir en bas de page.',
+    rows_one: '{{count, number}} ligne non reprise : voir en bas de page.',
+    rows_other: '{{count, number}} lignes non reprises : voir en bas de page.',
     unnamedTrack: 'Tracé sans nom',
   },
 };
