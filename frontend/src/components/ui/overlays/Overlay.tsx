@@ -3,6 +3,7 @@ import { createContext, useContext, useId, useLayoutEffect, type ReactElement, t
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { putLayer, removeLayer } from './layers';
+import { hideSuccessToast } from './toast';
 
 interface OverlayProps {
   label: string;
@@ -28,6 +29,7 @@ function Layer({ label, onClose, children }: OverlayProps): null {
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    hideSuccessToast();
     return () => removeLayer(id);
   }, [id]);
 

@@ -18,3 +18,8 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
   AccessibilityInfo.announceForAccessibility(message);
   if (kind !== 'info') void notificationAsync(FEEDBACK[kind]);
 }
+
+/** For when the user has moved on. Any other kind of toast still has to be read. */
+export function hideSuccessToast(): void {
+  if (useToast.getState().toast?.kind === 'success') useToast.setState({ visible: false });
+}
