@@ -28,7 +28,8 @@ function newRecord<Fields>(
   fields: Fields,
   { author, updatedAt }: Authorship,
 ): Fields & { id: string; createdBy: string; updatedAt: string } {
-  return { ...fields, id, createdBy: author.id, updatedAt };
+  // Node 20 adds fields to a spread many times more slowly, and an import does this for every row.
+  return Object.assign({}, fields, { id, createdBy: author.id, updatedAt });
 }
 
 const MAKERS: { [Kind in EntryKind]: Maker<Kind> } = {

@@ -65,7 +65,8 @@ export class Overlay {
     if (method === 'PUT' && this.rowOf(kind, id)) return;
     if (method === 'PUT' && isRecordKind(kind) && !this.showsRecordsOf(parentOf(item))) return;
 
-    const write = { kind, id, method, fields: body ? { ...body, ...figures } : undefined } as EntryWrite;
+    const fields = figures ? { ...body, ...figures } : (body ?? undefined);
+    const write = { kind, id, method, fields } as EntryWrite;
     for (const change of applyWrite(write, this.rowOf, { author: this.profile, updatedAt })) {
       this.set(change.kind, change.id, change.row);
     }

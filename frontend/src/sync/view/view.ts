@@ -120,8 +120,8 @@ export class View {
   }
 
   private refreshTable<Kind extends ListedKind>(kind: Kind, touched: Overlay['touched']): void {
-    const ids = this.cache.shards[kind].takeChanged();
-    for (const entry of touched) if (entry.kind === kind) ids.push(entry.id);
+    const ids = new Set(this.cache.shards[kind].takeChanged());
+    for (const entry of touched) if (entry.kind === kind) ids.add(entry.id);
     this.tables[kind].refresh(ids, (id) => this.overlay.rowOf(kind, id));
   }
 
