@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { plusDays } from '../calendar';
-import { kmDrivenSince, previousReading, runsBackwards } from '.';
+import { kmDrivenSince, leapsAhead, previousReading, runsBackwards } from '.';
 
 const instant = (localTime: string) => new Date(localTime).toISOString();
 const NO_READING = { enteredOdometerKm: 0, updatedAt: instant('2026-01-01T12:00') };
@@ -17,6 +17,15 @@ function warns(
 ) {
   return runsBackwards(typed.odometerKm, previousReading(vehicle, saved, typed));
 }
+
+it.each([
+  ['a digit too many, two weeks on', '2026-01-25', 58_000, true],
+  ['a tank later', '2026-01-25', 5800, false],
+  ['a day across Europe', '2026-01-11', 6900, false],
+  ['a year with nothing logged', '2027-01-11', 65_000, false],
+])('whether a reading leaps ahead: %s', (_case, date, odometerKm, expected) => {
+  expect(leapsAhead(odometerKm, date, entry('2026-01-11', 5200))).toBe(expected);
+});
 
 describe('the odometer warning', () => {
   const saved = [entry('2026-01-12', null), entry('2026-01-11', 5200), entry('2026-01-02', 4800)];

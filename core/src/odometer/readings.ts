@@ -1,4 +1,4 @@
-import { dayToDate, localDay, plusDays } from '../calendar';
+import { dayToDate, daysBetween, localDay, plusDays } from '../calendar';
 import type { Expense, Route, Vehicle } from '../model';
 
 type Entry = Pick<Expense, 'id' | 'date' | 'odometerKm' | 'updatedAt'>;
@@ -45,6 +45,16 @@ const ROUNDING_KM = 0.1;
 /** Whether a reading deserves the warning. It can be saved all the same. */
 export function runsBackwards(odometerKm: number, previous: OdometerReading | null): boolean {
   return previous !== null && odometerKm < previous.odometerKm - ROUNDING_KM;
+}
+
+// A very long day's drive, and a long one on each day since.
+const MOST_KM_AT_ONCE = 2000;
+const MOST_KM_A_DAY = 500;
+
+/** Whether a reading is so far ahead that a digit too many is the likelier cause. It too can be saved. */
+export function leapsAhead(odometerKm: number, date: string, previous: OdometerReading): boolean {
+  const days = daysBetween(previous.date, date);
+  return odometerKm - previous.odometerKm > MOST_KM_AT_ONCE + MOST_KM_A_DAY * days;
 }
 
 /** The kilometres of the drives recorded after a reading, up to the end of `day`. */

@@ -88,6 +88,7 @@ export const garage: Translation<typeof english> = {
   odometer: {
     last: 'Letzter Stand: {{reading}}',
     estimate: 'Etwa {{estimate}}, mit {{driven}} an Fahrten seit dem letzten Stand',
+    higher: 'Weit über dem vorherigen Stand ({{reading}} am {{day}}). Prüfe die Ziffern.',
     lower: 'Niedriger als der vorherige Stand ({{reading}} am {{day}}). Du kannst trotzdem speichern.',
   },
 };

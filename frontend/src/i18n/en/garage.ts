@@ -83,6 +83,7 @@ export const garage = {
   odometer: {
     last: 'Last reading: {{reading}}',
     estimate: 'About {{estimate}}, with {{driven}} of drives since the last reading',
+    higher: 'Far above the previous reading ({{reading}} on {{day}}). Check the digits.',
     lower: 'Lower than the previous reading ({{reading}} on {{day}}). You can still save it.',
   },
 } as const;

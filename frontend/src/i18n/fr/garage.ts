@@ -87,6 +87,7 @@ export const garage: Translation<typeof english> = {
   odometer: {
     last: 'Dernier relevé : {{reading}}',
     estimate: 'Environ {{estimate}}, avec {{driven}} de trajets depuis le dernier relevé',
+    higher: 'Très supérieur au relevé précédent ({{reading}} le {{day}}). Vérifiez les chiffres.',
     lower: 'Inférieur au relevé précédent ({{reading}} le {{day}}). Vous pouvez tout de même enregistrer.',
   },
 };

@@ -1,4 +1,4 @@
-import { kmDrivenSince, previousReading, runsBackwards, type Vehicle } from '@odomark/core';
+import { kmDrivenSince, leapsAhead, previousReading, runsBackwards, type Vehicle } from '@odomark/core';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../format';
@@ -25,13 +25,17 @@ export function OdometerNote({ vehicle, id, twinId, date, typedKm }: OdometerNot
   const previous = useMemo(() => {
     const entries = [...expenses, ...maintenance].filter((entry) => entry.id !== twinId);
     const reading = previousReading(vehicle, entries, { id, date });
-    const drives = routes.filter((route) => route.vehicleId === vehicle.id);
+    // Drives may have followed a saved entry on its day, so only a new one gets an estimate.
+    const isSaved = entries.some((entry) => entry.id === id);
+    const drives = isSaved ? [] : routes.filter((route) => route.vehicleId === vehicle.id);
     return reading && { ...reading, drivenKm: kmDrivenSince(reading, drives, date) };
   }, [expenses, maintenance, routes, vehicle, id, twinId, date]);
   if (!previous) return null;
 
   const reading = format.odometer(previous.odometerKm).text;
-  const warns = typedKm !== null && runsBackwards(typedKm, previous);
+  const isLower = typedKm !== null && runsBackwards(typedKm, previous);
+  const warns = isLower || (typedKm !== null && leapsAhead(typedKm, date, previous));
+  const warning = isLower ? 'garage.odometer.lower' : 'garage.odometer.higher';
   const hint =
     previous.drivenKm < 1
       ? t('garage.odometer.last', { reading })
@@ -45,7 +49,7 @@ export function OdometerNote({ vehicle, id, twinId, date, typedKm }: OdometerNot
     <View style={styles.note}>
       <Icon name={warns ? 'warning' : 'speedometer-outline'} size={14} color={color} />
       <Text variant="caption" color={color} aria-live="polite" style={styles.words}>
-        {warns ? t('garage.odometer.lower', { reading, day: format.day(previous.date) }) : hint}
+        {warns ? t(warning, { reading, day: format.day(previous.date) }) : hint}
       </Text>
     </View>
   );
