@@ -133,3 +133,17 @@ test('with notifications denied, a banner lists what is overdue or due within 30
     /Parking permit expires in 7/,
   ]);
 });
+
+test('a document that expires too soon for its reminders says so', async ({ user, openPhone }) => {
+  const { timezoneId, inDays } = atNoon();
+  await seedVehicle(user);
+  const { page } = await openPhone(user, { timezoneId });
+  const notice = page.getByText('The chosen reminders are already past.');
+
+  await openVehicle(page, 'Golf', 'Documents');
+  await button(page, 'Add document').click();
+  await fillIn(page, { 'Expiry date': inDays(7) });
+  await expect(notice).toBeVisible();
+  await fillIn(page, { 'Another lead time': 6 });
+  await expect(notice).toBeHidden();
+});

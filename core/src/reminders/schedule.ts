@@ -1,4 +1,4 @@
-import { dayToDate, localDay, plusDays } from '../calendar';
+import { dayToDate, daysBetween, localDay, plusDays } from '../calendar';
 import type { VehicleDocument } from '../model';
 import { openRenewals } from './renewals';
 
@@ -29,4 +29,11 @@ export function reminderSchedule(documents: readonly VehicleDocument[], now: num
     .filter(({ at }) => at > now)
     .sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1))
     .slice(0, MOST_SCHEDULED);
+}
+
+/** The longest lead time whose reminder is still to come. Below 0 when none is. */
+export function longestLeadLeft(expiryDate: string, now: number): number {
+  const today = localDay(now);
+  const isTodaysPast = dayToDate(today, REMINDER_HOUR).getTime() <= now;
+  return daysBetween(today, expiryDate) - Number(isTodaysPast);
 }

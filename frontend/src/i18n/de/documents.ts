@@ -28,6 +28,7 @@ export const documents: Translation<typeof english> = {
   leads: {
     title: 'Erinnerungen',
     hint: 'Um {{time}}, so lange vor dem Ablauf.',
+    tooLate: 'Die gewählten Erinnerungen sind schon vorbei. Wähle unten eine kürzere Frist.',
     sameDay: 'Am selben Tag',
     days_one: '{{count}} Tag',
     days_other: '{{count}} Tage',

@@ -25,6 +25,7 @@ export const documents = {
   leads: {
     title: 'Reminders',
     hint: 'At {{time}}, this long before it expires.',
+    tooLate: 'The chosen reminders are already past. Add a shorter one below.',
     sameDay: 'On the day',
     days_one: '{{count}} day',
     days_other: '{{count}} days',

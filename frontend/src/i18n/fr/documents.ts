@@ -29,6 +29,7 @@ export const documents: Translation<typeof english> = {
   leads: {
     title: 'Rappels',
     hint: 'À {{time}}, ce nombre de jours avant l’expiration.',
+    tooLate: 'Les rappels choisis sont déjà passés. Ajoutez un délai plus court ci-dessous.',
     sameDay: 'Le jour même',
     days_one: '{{count}} jour',
     days_other: '{{count}} jours',

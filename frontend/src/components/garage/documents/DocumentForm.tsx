@@ -13,6 +13,7 @@ import { toDocumentFields, toDocumentValues } from './documentValues';
 import { LeadTimesField } from './LeadTimesField';
 import { DOCUMENT_LOOKS } from './looks';
 import { RenewalNotice } from './RenewalNotice';
+import { TooLateNotice } from './TooLateNotice';
 
 // The system's question comes when its reason is plain: just after the user has chosen lead times.
 function askIfNeeded({ reminderDaysBefore }: DocumentFields): void {
@@ -67,6 +68,7 @@ export function DocumentForm({ draft }: DraftProps<'documents'>): ReactElement {
         optional
       />
       <DateField control={control} name="expiryDate" label={t('documents.field.expiryDate')} />
+      <TooLateNotice control={control} />
       <LeadTimesField control={control} />
     </RecordForm>
   );

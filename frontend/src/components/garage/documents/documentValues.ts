@@ -34,13 +34,20 @@ export function orderedLeads(leads: readonly number[]): number[] {
   return [...new Set(leads)].sort((a, b) => b - a);
 }
 
+export function chosenLeads(
+  { reminderDaysBefore, otherLead }: Pick<DocumentValues, 'reminderDaysBefore' | 'otherLead'>,
+  format: Format,
+): number[] {
+  const typed = formNumbers(format).whole.read(otherLead);
+  return typed === null ? reminderDaysBefore : orderedLeads([...reminderDaysBefore, typed]);
+}
+
 export function toDocumentFields(
   values: DocumentValues,
   before: DocumentFields,
   format: Format,
 ): DocumentFields {
-  const { type, startDate, reminderDaysBefore: leads } = values;
-  const otherLead = formNumbers(format).whole.read(values.otherLead);
+  const { type, startDate } = values;
   return {
     ...before,
     type,
@@ -48,6 +55,6 @@ export function toDocumentFields(
     number: textOrNull(values.number),
     startDate,
     expiryDate: values.expiryDate ?? '',
-    reminderDaysBefore: otherLead === null ? leads : orderedLeads([...leads, otherLead]),
+    reminderDaysBefore: chosenLeads(values, format),
   };
 }
