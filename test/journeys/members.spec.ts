@@ -60,7 +60,7 @@ test('an invite link takes a place, survives sign-in, and the member can leave',
   await button(page, 'Accept').click();
   await expect(vehicleCard(page, 'Golf')).toBeVisible();
   await page.goto(path);
-  await expect(page.getByText('the vehicle is in your garage')).toBeVisible();
+  await expect(page.getByText('the vehicle is in your Garage')).toBeVisible();
   await button(page, 'Go to Garage').click();
   await openVehicle(page, 'Golf');
   await button(page, 'Leave this vehicle').click();
@@ -81,4 +81,26 @@ test('a revoke takes the vehicle off the member’s phone', async ({ user, serve
   await expect(owner.page.getByText('Share this vehicle')).toBeVisible();
   await member.sync();
   await expect(vehicleCard(member.page, 'Golf')).toBeHidden();
+});
+
+test('on a shared vehicle, each sees which expenses the other logged', async ({
+  user,
+  server,
+  openPhone,
+}) => {
+  const partner = await server.signIn();
+  const car = await seedVehicle(user);
+  await seedMember(user, car.id, partner, { canRoute: true, recordsAccess: 'edit' });
+  await seedExpense(user, car.id, { amount: '11.00' });
+  await seedExpense(partner, car.id, { amount: '22.00' });
+
+  for (const [reader, other, own, theirs] of [
+    [user, partner, /€11/, /€22/],
+    [partner, user, /€22/, /€11/],
+  ] as const) {
+    const { page } = await openPhone(reader);
+    await openVehicle(page, 'Golf', 'Expenses');
+    await expect(button(page, theirs)).toContainText(`@${other.username}`);
+    await expect(button(page, own)).not.toContainText('@');
+  }
 });

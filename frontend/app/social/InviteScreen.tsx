@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { InvitationCard } from '../../src/components/members/InvitationCard';
+import { UsernamePrompt } from '../../src/components/profile/UsernamePrompt';
 import { NotLoaded } from '../../src/components/social/NotLoaded';
 import { EmptyState, Screen, Text } from '../../src/components/ui';
 import { useT } from '../../src/i18n';
@@ -28,6 +29,7 @@ export function InviteScreen({ navigation, route: { params } }: ScreenProps<'Inv
         <>
           <InvitationCard invitation={invitation} inviteKey={params} onAnswered={showGarage} />
           <Text color="muted">{t('members.invitationHint')}</Text>
+          <UsernamePrompt />
         </>
       )}
     </Screen>

@@ -33,7 +33,7 @@ export const members = {
   invitesYou: '{{name}} invites you to',
   invitationHint:
     'A shared vehicle does not count toward your own limit. Routes that you record on it stay yours, and private ones stay hidden from its owner.',
-  usedLink: 'If it was you who accepted it, the vehicle is in your garage.',
+  usedLink: 'If it was you who accepted it, the vehicle is in your Garage.',
   ownLink: 'This is your own invite link. Send it to the person you want to invite.',
   joined: '{{vehicle}} is now in your Garage.',
   yourRights: '{{name}} lets you',

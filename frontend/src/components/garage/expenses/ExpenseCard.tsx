@@ -7,6 +7,7 @@ import { CATEGORY_LOOKS } from '../../../theme';
 import { Pill, Tag, Text } from '../../ui';
 import { dotted } from '../dotted';
 import { RecordCard } from '../records/RecordCard';
+import { useAuthorName } from '../records/useAuthorName';
 
 interface ExpenseCardProps {
   expense: Expense;
@@ -44,6 +45,7 @@ export const ExpenseCard = memo(function ExpenseCard({
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
+  const author = useAuthorName(expense);
   const { id, vehicleId, category, odometerKm } = expense;
   return (
     <RecordCard
@@ -53,6 +55,7 @@ export const ExpenseCard = memo(function ExpenseCard({
       subtitle={dotted(
         format.shortDay(expense.date),
         odometerKm !== null && format.odometer(odometerKm).text,
+        author && `@${author}`,
         expense.note,
       )}
       figure={<Text variant="subheading">{format.money(expense.amount, expense.currency)}</Text>}
