@@ -1,4 +1,5 @@
 import type { Language } from '@odomark/core';
+import { capitalised } from './words';
 
 const names = new Map<string, string>();
 
@@ -14,7 +15,7 @@ export function currencyName(currency: string, language: Language): string {
   const key = `${currency} ${language}`;
   let name = names.get(key);
   if (name === undefined) {
-    const words = written(currency, language, 'name').replace(/^./, (initial) => initial.toUpperCase());
+    const words = capitalised(written(currency, language, 'name'));
     const symbol = written(currency, language, 'narrowSymbol');
     name = [words, symbol].filter((part) => part !== currency).join(' · ');
     names.set(key, name);

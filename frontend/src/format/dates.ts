@@ -1,4 +1,5 @@
 import { localDay } from '@odomark/core';
+import { capitalised } from './words';
 
 export interface DateFormats {
   day(day: string): string;
@@ -36,6 +37,7 @@ export function dateFormats(locale: string): DateFormats {
   }
 
   const day = inUtc({ day: 'numeric', month: 'short', year: 'numeric' });
+  const month = inUtc({ month: 'long', year: 'numeric' });
   const wallClock = inUtc({ hour: 'numeric', minute: '2-digit' });
 
   function time(instant: string | number): string {
@@ -46,7 +48,7 @@ export function dateFormats(locale: string): DateFormats {
   return {
     day,
     shortDay: inUtc({ day: 'numeric', month: 'short' }),
-    month: inUtc({ month: 'long', year: 'numeric' }),
+    month: (anyDay) => capitalised(month(anyDay)),
     shortMonth: inUtc({ month: 'short' }),
     time,
     dateTime: (instant) => `${day(localDay(new Date(instant)))}, ${time(instant)}`,

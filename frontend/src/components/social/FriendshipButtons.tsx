@@ -8,10 +8,12 @@ import { AnswerButtons } from './AnswerButtons';
 
 interface FriendshipButtonsProps {
   user: UserSummary;
+  /** Away from the list of friends, where a short label would not say what is removed. */
+  spelledOut?: boolean;
 }
 
 /** The next step with this person: ask, answer, cancel or remove. */
-export function FriendshipButtons({ user }: FriendshipButtonsProps): ReactElement | null {
+export function FriendshipButtons({ user, spelledOut }: FriendshipButtonsProps): ReactElement | null {
   const t = useT();
   const ownId = useProfile()?.id;
   const friendship = useFriendships().find((each) => each.user.id === user.id && each.status !== 'declined');
@@ -38,7 +40,14 @@ export function FriendshipButtons({ user }: FriendshipButtonsProps): ReactElemen
   }
 
   if (status === 'accepted')
-    return <Button size="small" variant="outline" label={t('social.unfriend')} onPress={unfriend} />;
+    return (
+      <Button
+        size="small"
+        variant="outline"
+        label={t(spelledOut ? 'social.removeFriend' : 'social.unfriend')}
+        onPress={unfriend}
+      />
+    );
   if (requesterId === ownId)
     return (
       <Button

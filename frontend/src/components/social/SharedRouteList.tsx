@@ -43,4 +43,6 @@ export function SharedRouteList({ source, header, empty }: SharedRouteListProps)
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingHorizontal: space.gutter, paddingBottom: space.lg } });
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.lg },
+});

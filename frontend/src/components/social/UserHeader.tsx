@@ -28,7 +28,7 @@ export function UserHeader({ user }: UserHeaderProps): ReactElement {
         <Text variant="headline" center>
           {user.username}
         </Text>
-        <FriendshipButtons user={user} />
+        <FriendshipButtons user={user} spelledOut />
       </View>
       {user.vehicles.length > 0 && (
         <Section title={t('social.vehicles')}>

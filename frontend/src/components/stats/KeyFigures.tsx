@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormat } from '../../format';
+import { unbroken } from '../../format/words';
 import { useT } from '../../i18n';
 import { Banner, FigureTile, TileGrid } from '../ui';
 import type { PeriodStats } from './useVehicleStats';
@@ -42,7 +43,9 @@ export function KeyFigures({ spending, consumption }: PeriodStats): ReactElement
         label={t('stats.consumption')}
         value={shown.value}
         unit={shown.unit}
-        note={allTime.value === shown.value ? undefined : t('stats.overall', { figure: allTime.text })}
+        note={
+          allTime.value === shown.value ? undefined : t('stats.overall', { figure: unbroken(allTime.text) })
+        }
       />
     );
   });

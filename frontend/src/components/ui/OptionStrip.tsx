@@ -14,7 +14,12 @@ interface OptionStripProps<Value extends OptionValue> extends Omit<PickerProps<V
   style?: StyleProp<ViewStyle>;
   rowStyle: StyleProp<ViewStyle>;
   renderOption(option: Option<Value>): ReactElement;
+  /** Hears whether part of the row lies beyond the right edge. */
+  onOverflow?(overflows: boolean): void;
 }
+
+// The row's own padding may stay out of sight.
+const SLACK = 16;
 
 /** A row that scrolls sideways and keeps the chosen option in its middle. */
 export function OptionStrip<Value extends OptionValue>({
@@ -23,6 +28,7 @@ export function OptionStrip<Value extends OptionValue>({
 }: OptionStripProps<Value>): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const width = useRef(0);
+  const row = useRef({ width: 0, scrolled: 0 });
   const places = useRef(new Map<Value | null, LayoutRectangle>());
 
   const centre = useCallback(
@@ -36,6 +42,10 @@ export function OptionStrip<Value extends OptionValue>({
 
   useEffect(() => centre(true), [centre]);
 
+  function reportOverflow(): void {
+    props.onOverflow?.(row.current.width - row.current.scrolled > width.current + SLACK);
+  }
+
   return (
     <ScrollView
       ref={scroller}
@@ -46,6 +56,16 @@ export function OptionStrip<Value extends OptionValue>({
       onLayout={({ nativeEvent }) => {
         width.current = nativeEvent.layout.width;
         centre(false);
+        reportOverflow();
+      }}
+      onContentSizeChange={(rowWidth) => {
+        row.current.width = rowWidth;
+        reportOverflow();
+      }}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        row.current.scrolled = nativeEvent.contentOffset.x;
+        reportOverflow();
       }}
     >
       <View role={props.role} aria-label={props.label} style={[styles.row, props.rowStyle]}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TOUCH_TARGET, space, themedStyles } from '../../theme';
 import { Icon } from './Icon';
@@ -12,6 +12,8 @@ export function TabStrip<Value extends OptionValue>({
   ...props
 }: PickerProps<Value>): ReactElement {
   const styles = useStyles();
+  // The edge can fall between two tabs, and the strip would then look complete.
+  const [overflows, setOverflows] = useState(false);
 
   function renderTab({ value, label, icon }: Option<Value>): ReactElement {
     const selected = value === props.value;
@@ -28,13 +30,21 @@ export function TabStrip<Value extends OptionValue>({
   }
 
   return (
-    <OptionStrip
-      {...props}
-      role="tablist"
-      style={styles.strip}
-      rowStyle={styles.row}
-      renderOption={renderTab}
-    />
+    <View>
+      <OptionStrip
+        {...props}
+        role="tablist"
+        style={styles.strip}
+        rowStyle={styles.row}
+        renderOption={renderTab}
+        onOverflow={setOverflows}
+      />
+      {overflows && (
+        <View style={styles.more}>
+          <Icon name="chevron-forward" size={16} color="muted" />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -42,6 +52,16 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   strip: { borderBottomWidth: 1, borderBottomColor: colors.border },
   row: { paddingHorizontal: 6 },
   tab: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: TOUCH_TARGET, paddingHorizontal: 10 },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    backgroundColor: colors.page,
+    pointerEvents: 'none',
+  },
   underline: {
     position: 'absolute',
     left: space.sm,

@@ -12,7 +12,7 @@ export const social: Translation<typeof english> = {
   decline: 'Ablehnen',
   addFriend: 'Hinzufügen',
   cancelRequest: 'Anfrage zurückziehen',
-  unfriend: 'Freund entfernen',
+  unfriend: 'Entfernen',
   removeFriend: 'Freundschaft beenden',
   removeTitle: 'Freundschaft mit {{name}} beenden?',
   removeMessage: 'Ihr seht dann beide nicht mehr, was die andere Person mit Freunden teilt.',

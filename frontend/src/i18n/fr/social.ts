@@ -12,7 +12,7 @@ export const social: Translation<typeof english> = {
   decline: 'Refuser',
   addFriend: 'Ajouter',
   cancelRequest: 'Annuler la demande',
-  unfriend: 'Retirer des amis',
+  unfriend: 'Retirer',
   removeFriend: 'Retirer cet ami',
   removeTitle: 'Retirer {{name}} de vos amis ?',
   removeMessage: 'Aucun de vous ne verra plus ce que l’autre partage avec ses amis.',

@@ -6,7 +6,7 @@ export const stats: Translation<typeof english> = {
   month: { name: 'Mois', earlier: 'Mois précédent', later: 'Mois suivant' },
   year: { name: 'Année', earlier: 'Année précédente', later: 'Année suivante' },
   spent: 'Dépensé',
-  consumption: 'Consommation',
+  consumption: 'Conso. moyenne',
   overall: 'Depuis le début : {{figure}}',
   costPer: { km: 'Coût au km', mi: 'Coût au mile' },
   costPerHint: {

@@ -1,6 +1,7 @@
 import type { EntryFields, RecordKind } from '@odomark/core';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { unbroken } from '../../../format/words';
 import { useT } from '../../../i18n';
 import { saveEntry } from '../../../store/entries';
 import { checkedEntry, FormScreen } from '../../form';
@@ -32,7 +33,7 @@ export function RecordForm<Kind extends RecordKind, Values extends FieldValues>(
     const fields = checkedEntry(kind, props.toFields(values));
     const openedWith = saved && !attentionId ? props.draft.fields : undefined;
     await saveEntry(kind, id, fields, { attentionId, openedWith });
-    showToast(dotted(t(`${area}.saved`), props.resultOf?.(fields)), 'success');
+    showToast(dotted(t(`${area}.saved`), unbroken(props.resultOf?.(fields) ?? '')), 'success');
     props.afterSave?.(fields);
   }
 

@@ -3,7 +3,6 @@ import { createContext, useContext, useId, useLayoutEffect, type ReactElement, t
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { putLayer, removeLayer } from './layers';
-import { hideSuccessToast } from './toast';
 
 interface OverlayProps {
   label: string;
@@ -29,7 +28,6 @@ function Layer({ label, onClose, children }: OverlayProps): null {
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
-    hideSuccessToast();
     return () => removeLayer(id);
   }, [id]);
 

@@ -2,17 +2,23 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DialogStack } from './DialogStack';
 import { useLayers } from './layers';
+import { hideSuccessToast } from './toast';
 import { ToastView } from './ToastView';
 
 interface OverlayHostProps {
   children: ReactNode;
 }
 
+function noticeTouch(): false {
+  hideSuccessToast();
+  return false;
+}
+
 /** Draws sheets and toasts over its children. Screen readers reach only the topmost layer. */
 export function OverlayHost({ children }: OverlayHostProps): ReactElement {
   const covered = useLayers(({ layers }) => layers.size > 0);
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onStartShouldSetResponderCapture={noticeTouch}>
       <View aria-hidden={covered} collapsable={false} style={styles.fill}>
         {children}
       </View>

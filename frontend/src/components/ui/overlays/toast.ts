@@ -21,5 +21,6 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
 
 /** For when the user has moved on. Any other kind of toast still has to be read. */
 export function hideSuccessToast(): void {
-  if (useToast.getState().toast?.kind === 'success') useToast.setState({ visible: false });
+  const { toast, visible } = useToast.getState();
+  if (visible && toast?.kind === 'success') useToast.setState({ visible: false });
 }
