@@ -1,6 +1,7 @@
+import { LIMITS } from '@odomark/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { add, answer, at } from './helpers/entries';
-import { addMember, invitation, serverForFile } from './helpers/people';
+import { addMember, invitation, serverForFile, subscriber } from './helpers/people';
 import { replicaOf } from './helpers/replica';
 
 const server = serverForFile();
@@ -119,4 +120,21 @@ describe('the collaborator limit', () => {
     await guest.call('removeMember', at(await addMember(owner, vehicle, guest)));
     expect(await tryInvite()).toBe('200');
   });
+});
+
+it('a user joins no more vehicles than the cursor in one request line can follow', async () => {
+  const invites = [await invite({ username: guest.username })];
+  while (invites.length <= LIMITS.sharedVehicles) {
+    const lender = await subscriber(server);
+    const lend = async () =>
+      lender.call('inviteMember', invitation(await add(lender, 'Vehicle'), { username: guest.username }));
+    invites.push(...(await Promise.all(Array.from({ length: 10 }, lend))));
+  }
+  const answers = await Promise.all(invites.map((each) => answer(guest.attempt('acceptMember', at(each)))));
+  expect(answers.sort()).toEqual([...Array(LIMITS.sharedVehicles).fill('200'), '403 shared_vehicles_full']);
+
+  await server.grantPlan(guest.email);
+  await Promise.all(Array.from({ length: 10 }, () => add(guest, 'Vehicle')));
+  await server.query(`UPDATE change_counters SET seq = 999999999, eras = '{"0a1b2c3d": 999999999}'`);
+  expect((await replicaOf(guest)).cursor.length).toBeLessThan(8000);
 });

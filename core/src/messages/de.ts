@@ -26,6 +26,7 @@ export const de: Messages = {
     photo_too_large: 'Dieses Foto ist zu groß. Die Grenze liegt bei 10 MB und 25 Megapixeln.',
     invite_unusable: 'Diese Einladung ist abgelaufen, zurückgezogen oder schon verwendet worden.',
     already_member: 'Diese Person hat schon Zugriff auf das Fahrzeug oder ist eingeladen.',
+    shared_vehicles_full: 'Du kannst bei höchstens 100 Fahrzeugen Mitglied sein. Verlasse zuerst eines.',
     purchases_unavailable: 'Käufe sind nicht verfügbar.',
     purchase_invalid: 'Der Store kennt diesen Kauf nicht.',
     purchase_inactive: 'Dieses Abo ist nicht aktiv.',
@@ -44,7 +45,7 @@ export const de: Messages = {
     tooLong: 'Dieser Text ist zu lang.',
     tooMany: 'Das sind zu viele Einträge.',
     badCharacters: 'Der Text enthält ein Zeichen, das nicht gespeichert werden kann.',
-    badNumber: 'Gib eine Zahl ein.',
+    badNumber: 'Gib eine Zahl ohne Buchstaben oder Symbole ein.',
     ambiguousNumber:
       'Tausender oder Nachkommastellen? Lass das Trennzeichen weg oder nimm dein übliches Dezimalzeichen.',
     badDate: 'Gib ein gültiges Datum ein.',

@@ -24,6 +24,7 @@ export const en = {
     photo_too_large: 'That photo is too large. The limit is 10 MB and 25 megapixels.',
     invite_unusable: 'This invitation has expired, was withdrawn or has already been used.',
     already_member: 'That person already has access to this vehicle, or an invitation to it.',
+    shared_vehicles_full: 'You can be a member of up to 100 vehicles. Leave one first.',
     purchases_unavailable: 'Purchases are not available.',
     purchase_invalid: 'The store does not know this purchase.',
     purchase_inactive: 'This subscription is not active.',
@@ -41,7 +42,7 @@ export const en = {
     tooLong: 'This text is too long.',
     tooMany: 'There are too many of these.',
     badCharacters: 'This holds a character that cannot be saved.',
-    badNumber: 'Enter a number.',
+    badNumber: 'Enter a number, with no letters or symbols.',
     ambiguousNumber:
       'This could mean thousands or decimals. Leave out the separator, or use your usual decimal mark.',
     badDate: 'Enter a real date.',

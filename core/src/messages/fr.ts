@@ -26,12 +26,13 @@ export const fr: Messages = {
     photo_too_large: 'Cette photo est trop grande. La limite est de 10 Mo et 25 mégapixels.',
     invite_unusable: 'Cette invitation a expiré, a été retirée ou a déjà servi.',
     already_member: 'Cette personne a déjà accès à ce véhicule ou y est déjà invitée.',
+    shared_vehicles_full: 'Vous pouvez être membre de 100 véhicules au plus. Quittez-en un d’abord.',
     purchases_unavailable: 'Les achats ne sont pas disponibles.',
     purchase_invalid: 'La boutique ne connaît pas cet achat.',
     purchase_inactive: 'Cet abonnement n’est pas actif.',
     purchase_other_account: 'Cet achat appartient à un autre compte Odomark.',
     store_unreachable:
-      'La boutique n’a pas répondu. Votre achat est conservé : essayez bientôt de le restaurer.',
+      'La boutique n’a pas répondu. Votre achat est conservé : essayez bientôt de le restaurer.',
     no_answer: 'Odomark est injoignable. Vérifiez votre connexion, puis réessayez.',
     storage_failed: 'Ce téléphone n’a pas pu enregistrer. Libérez de l’espace, puis réessayez.',
     storage_damaged:
@@ -45,9 +46,9 @@ export const fr: Messages = {
     tooLong: 'Ce texte est trop long.',
     tooMany: 'Il y a trop d’éléments.',
     badCharacters: 'Ce texte contient un caractère impossible à enregistrer.',
-    badNumber: 'Saisissez un nombre.',
+    badNumber: 'Saisissez un nombre, sans lettres ni symboles.',
     ambiguousNumber:
-      'Milliers ou décimales ? Retirez le séparateur ou utilisez votre séparateur décimal habituel.',
+      'Milliers ou décimales ? Retirez le séparateur ou utilisez votre séparateur décimal habituel.',
     badDate: 'Saisissez une date valide.',
     badCurrency: 'Utilisez un code de trois lettres, par exemple EUR.',
     badEmail: 'Saisissez une adresse e-mail valide.',
@@ -61,7 +62,7 @@ export const fr: Messages = {
     gpxNoTrack:
       'Ce fichier GPX ne contient aucune trace enregistrée. Les points de repère et les itinéraires prévus ne peuvent pas être importés.',
     gpxNoTimes:
-      'Les points de la trace n’ont pas d’heure : c’est un itinéraire prévu, pas un trajet enregistré.',
+      'Les points de la trace n’ont pas d’heure : c’est un itinéraire prévu, pas un trajet enregistré.',
     gpxNoMovement: 'La trace est vide ou reste au même endroit.',
     usernameTaken: 'Ce nom d’utilisateur est déjà pris.',
     unknownUser: 'Personne ne porte ce nom d’utilisateur.',

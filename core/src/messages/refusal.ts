@@ -12,6 +12,7 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
   unauthorized: 401,
   forbidden: 403,
   vehicle_photos_full: 403,
+  shared_vehicles_full: 403,
   purchase_other_account: 403,
   not_found: 404,
   deleted: 404,

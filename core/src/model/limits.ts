@@ -18,6 +18,8 @@ export const LIMITS = {
   photoBytes: 10 * MEGABYTE,
   photoPixels: 25_000_000,
   photosPerVehicle: 20,
+  /** The pull's cursor takes up to 63 characters for each vehicle, and must fit a request line of 8 KB. */
+  sharedVehicles: 100,
   importBytes: 20 * MEGABYTE,
 } as const;
 

@@ -2,6 +2,7 @@ import { PLAN_LIMITS, type Relation } from '../access';
 import { Refusal } from '../messages';
 import {
   INVITE_LIFETIME_DAYS,
+  LIMITS,
   grantsAnything,
   holdsPlace,
   type Member,
@@ -18,6 +19,8 @@ export type StoredMember = Omit<Member, 'vehicleName' | 'owner' | 'user' | 'invi
 export interface Invitee {
   id: string;
   relation: Relation;
+  /** How many vehicles they are a member of. */
+  sharedVehicles: number;
 }
 
 function requireRights<Rights extends Membership>(rights: Rights): Rights {
@@ -71,6 +74,7 @@ export function acceptedMembers(
   if (current?.id === invite.id) return [];
   requireOpenInvite(invite, invitee, now);
   if (current || invitee.relation === 'owner') throw new Refusal('already_member');
+  if (invitee.sharedVehicles >= LIMITS.sharedVehicles) throw new Refusal('shared_vehicles_full');
   const member: StoredMember = { ...invite, userId: invitee.id, status: 'accepted' };
   return [...withdrawn(members, member), member];
 }

@@ -27,7 +27,14 @@ function memberAs(roles: ('owner' | 'member')[], { state, userId }: Call, id: st
 }
 
 function inviteeOf(call: Call, invite: StoredMember): Invitee {
-  return { id: call.userId, relation: relationTo(call, ownerIdOf(call.state, invite)) };
+  const places = membersOf(call.state).filter(
+    ({ userId, status }) => userId === call.userId && status === 'accepted',
+  );
+  return {
+    id: call.userId,
+    relation: relationTo(call, ownerIdOf(call.state, invite)),
+    sharedVehicles: places.length,
+  };
 }
 
 function linkInvite({ state }: Call, code: string): StoredMember {

@@ -29,7 +29,12 @@ function liveMembers(db: EntityManager, vehicleId: string): Promise<StoredMember
 }
 
 async function inviteeOf({ db, userId }: Call, invite: Member): Promise<Invitee> {
-  return { id: userId, relation: (await requireUser(db, userId, invite.owner.id)).relation };
+  const { relation } = await requireUser(db, userId, invite.owner.id);
+  return {
+    id: userId,
+    relation,
+    sharedVehicles: await db.countBy(MemberEntity, { userId, status: 'accepted' }),
+  };
 }
 
 export function inviteMember(
