@@ -70,6 +70,11 @@ describe('full-to-full consumption', () => {
     expect(each(daily(fill(1000, 40), fill(150, 35), fill(2000, 35)))).toEqual([7]);
   });
 
+  it('passes over a reading that slipped forwards, once two later ones show it', () => {
+    const fills = [139_200, 139_700, 410_200, 140_700, 141_200].map((km) => fill(km, 35));
+    expect(each(daily(...fills))).toEqual([7, 7, 7]);
+  });
+
   it('starts again after a replaced odometer', () => {
     expect(each(daily(fill(90_000, 40), fill(90_500, 35), fill(100, 33), fill(600, 30)))).toEqual([7, 6]);
   });

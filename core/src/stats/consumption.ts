@@ -96,6 +96,12 @@ function endsNowhere(legs: Leg<unknown>[], nextKm: number): boolean {
   return endKm === nextKm || (endKm < startKm && startKm < nextKm);
 }
 
+/** The next two readings carry on from the one before this, and neither reaches it. */
+function slipsForwards(legs: Leg<unknown>[], index: number): boolean {
+  const km = (step: number): number => legs[index + step]?.endKm ?? NaN;
+  return km(2) < km(0) && km(-1) < km(1) && km(1) < km(2);
+}
+
 function plus(a: number | null, b: number | null): number | null {
   return a === null || b === null ? null : a + b;
 }
@@ -105,11 +111,16 @@ function intervalsOf<Entry extends Fill>(
   fillsTank: (fill: Entry) => boolean,
 ): ConsumptionInterval<Entry>[] {
   const intervals: ConsumptionInterval<Entry>[] = [];
+  const legs = legsOf(fills, fillsTank);
   let startKm = Infinity;
-  for (const { closedBy, endKm, quantity } of legsOf(fills, fillsTank)) {
+  let quantity: number | null = 0;
+  legs.forEach(({ closedBy, endKm, quantity: filled }, index) => {
+    quantity = plus(quantity, filled);
+    if (slipsForwards(legs, index)) return;
     if (quantity !== null && endKm > startKm)
       intervals.push({ closedBy, distanceKm: endKm - startKm, quantity });
     startKm = endKm;
-  }
+    quantity = 0;
+  });
   return intervals;
 }
