@@ -120,6 +120,10 @@ describe('Renew', () => {
     expect(renewal).toMatchObject({ startDate, expiryDate, previousId: 'old' });
   });
 
+  it('loses no day of a term that begins on 29 February', () => {
+    expect(renewalOf(policy('old', '2028-02-28'), [], TODAY).expiryDate).toBe('2029-02-28');
+  });
+
   it('remembers the term through an early renewal', () => {
     const second = policy('second', '2026-03-20', { previousId: 'first' });
     expect(renewalOf(second, [policy('first', '2024-03-20'), second], TODAY).expiryDate).toBe('2028-03-20');

@@ -11,7 +11,9 @@ function endOfTerm(start: string, { startDate, expiryDate }: Term): string {
   const days = startDate === null ? null : daysBetween(startDate, expiryDate);
   if (days !== null && days < 27) return plusDays(start, days);
   const months = days === null ? USUAL_TERM_MONTHS : Math.round(days / DAYS_PER_MONTH);
-  return plusDays(plusMonths(start, months), -1);
+  const next = plusMonths(start, months);
+  // A month that is too short to have the starting day is covered to its end.
+  return next.slice(-2) === start.slice(-2) ? plusDays(next, -1) : next;
 }
 
 /** What Renew offers: the same document for one more term. `history` holds the vehicle's documents. */
