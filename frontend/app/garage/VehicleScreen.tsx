@@ -1,7 +1,6 @@
 import { may, servedStanding, type Action, type Vehicle } from '@odomark/core';
 import type { ComponentType, ReactElement } from 'react';
 import { DocumentsTab } from '../../src/components/garage/documents/DocumentsTab';
-import { dotted } from '../../src/components/garage/dotted';
 import { ExpensesTab } from '../../src/components/garage/expenses/ExpensesTab';
 import { Gone } from '../../src/components/garage/Gone';
 import { MaintenanceTab } from '../../src/components/garage/maintenance/MaintenanceTab';
@@ -10,6 +9,7 @@ import { MembersTab } from '../../src/components/members/MembersTab';
 import { StatsTab } from '../../src/components/stats/StatsTab';
 import { IconButton, Screen, TabStrip } from '../../src/components/ui';
 import { useFormat } from '../../src/format';
+import { dotted } from '../../src/format/words';
 import { useT } from '../../src/i18n';
 import { useProfile } from '../../src/store/account';
 import { useVehicle } from '../../src/store/vehicles';

@@ -6,3 +6,8 @@ export function capitalised(text: string): string {
 export function unbroken(text: string): string {
   return text.replaceAll(' ', '\u00a0');
 }
+
+/** The parts that are present, on one line. */
+export function dotted(...parts: (string | number | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

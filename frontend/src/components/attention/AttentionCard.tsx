@@ -2,6 +2,7 @@ import { isLimitCode } from '@odomark/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../format';
+import { dotted } from '../../format/words';
 import { useT } from '../../i18n';
 import { discardAttention, retryAttention, type AttentionItem } from '../../store/attention';
 import { useVehicle } from '../../store/vehicles';
@@ -32,7 +33,7 @@ export function AttentionCard({ item, onEdit }: AttentionCardProps): ReactElemen
   const vehicle = useVehicle(item.vehicleId);
   const { id, subject, code, dependants, photoUri } = item;
   const isConflict = item.cause === 'conflict';
-  const title = [t(`attention.subject.${subject}`), vehicle?.name].filter(Boolean).join(' · ');
+  const title = dotted(t(`attention.subject.${subject}`), vehicle?.name);
 
   async function discard(): Promise<void> {
     const agreed = await confirm({

@@ -1,7 +1,7 @@
 import { localDay, type SharedRoute } from '@odomark/core';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../format';
-import { dotted } from '../garage/dotted';
+import { dotted } from '../../format/words';
 import { LikeButton } from './LikeButton';
 import { PersonRow } from './PersonRow';
 

@@ -2,6 +2,7 @@ import { EXPORT_CONTENTS, rowsInScope, type WorkbookReader } from '@odomark/core
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useFormat } from '../../format';
+import { dotted } from '../../format/words';
 import { useLanguage, useT } from '../../i18n';
 import { today } from '../../store/clock';
 import { useAllRecords, useLoaded, useRoutes } from '../../store/entries';
@@ -53,7 +54,7 @@ export function ExportAction({ control }: ExportActionProps): ReactElement {
     <MainAction
       label={t('transfer.export.submit', { format: t(`transfer.export.formats.${order.format}`) })}
       icon="share-outline"
-      note={isLoaded ? counts.join(' · ') || whyEmpty : t('common.loading')}
+      note={isLoaded ? dotted(...counts) || whyEmpty : t('common.loading')}
       disabled={!isLoaded || isBackwards || counts.length === 0}
       onPress={() => shareExport(order, reader)}
     />

@@ -1,4 +1,6 @@
+import { dotted, unbroken } from '../../format/words';
+
 /** Wraps between details, never between a figure and its unit. */
 export function detailLine(details: readonly string[]): string {
-  return details.map((detail) => detail.replaceAll(' ', '\u00a0')).join(' · ');
+  return dotted(...details.map(unbroken));
 }

@@ -1,11 +1,11 @@
 import { groupInto, nextServices, openRenewals, URGENCIES, type Urgency } from '@odomark/core';
 import { useMemo } from 'react';
 import { useFormat } from '../../../format';
+import { dotted } from '../../../format/words';
 import { useT } from '../../../i18n';
 import { documentName } from '../../../reminders';
 import { useAllRecords } from '../../../store/entries';
 import { useVehicles } from '../../../store/vehicles';
-import { dotted } from '../dotted';
 import { useToday } from '../useToday';
 import { renewalState, serviceDeadline, serviceName, serviceState } from './due';
 

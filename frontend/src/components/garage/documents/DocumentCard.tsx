@@ -2,13 +2,13 @@ import { localDay, reminderSchedule, type Renewal, type VehicleDocument } from '
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../../format';
+import { dotted } from '../../../format/words';
 import { useT } from '../../../i18n';
 import { documentName } from '../../../reminders';
 import { now } from '../../../store/clock';
 import { Button, Pill, ValueBand } from '../../ui';
 import { renewalState, URGENCY_TONES } from '../alerts/due';
 import { useNotificationsOff } from '../alerts/NotificationsOff';
-import { dotted } from '../dotted';
 import { RecordCard } from '../records/RecordCard';
 import { DOCUMENT_LOOKS } from './looks';
 

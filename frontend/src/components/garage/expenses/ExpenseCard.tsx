@@ -2,10 +2,10 @@ import { isFill, type Expense } from '@odomark/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useFormat } from '../../../format';
+import { dotted } from '../../../format/words';
 import { useT } from '../../../i18n';
 import { CATEGORY_LOOKS } from '../../../theme';
 import { Pill, Tag, Text } from '../../ui';
-import { dotted } from '../dotted';
 import { RecordCard } from '../records/RecordCard';
 import { useAuthorName } from '../records/useAuthorName';
 

@@ -1,7 +1,7 @@
 import type { MaintenanceRecord } from '@odomark/core';
 import type { Format } from '../../../format';
+import { dotted } from '../../../format/words';
 import type { Translate } from '../../../i18n';
-import { dotted } from '../dotted';
 import type { Detail } from '../records/RecordDetails';
 
 export function repeatText(

@@ -1,12 +1,11 @@
 import type { EntryFields, RecordKind } from '@odomark/core';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { unbroken } from '../../../format/words';
+import { dotted, unbroken } from '../../../format/words';
 import { useT } from '../../../i18n';
 import { saveEntry } from '../../../store/entries';
 import { checkedEntry, FormScreen } from '../../form';
 import { showToast } from '../../ui';
-import { dotted } from '../dotted';
 import { deleteRecord } from './deleteRecord';
 import type { DraftProps } from './draft';
 

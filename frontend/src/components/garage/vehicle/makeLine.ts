@@ -1,6 +1,6 @@
 import type { Vehicle, VehicleFields } from '@odomark/core';
+import { dotted } from '../../../format/words';
 import type { Translate } from '../../../i18n';
-import { dotted } from '../dotted';
 
 export function makeAndModel({ make, model }: Pick<VehicleFields, 'make' | 'model'>): string {
   return `${make.trim()} ${model.trim()}`.trim();
