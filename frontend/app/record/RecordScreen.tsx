@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { vehicleOption } from '../../src/components/form';
 import { Dashboard } from '../../src/components/record/Dashboard';
 import { DriveNotices } from '../../src/components/record/DriveNotices';
 import { PermissionHelp } from '../../src/components/record/PermissionHelp';
 import { RecordButtons } from '../../src/components/record/RecordButtons';
-import { vehicleOption } from '../../src/components/routes/vehicleOption';
 import { Chips, EmptyState, Screen, SkeletonList } from '../../src/components/ui';
 import { useT } from '../../src/i18n';
 import { openRecording, useDrive, useLocationPermission, useRecording } from '../../src/recording';

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { acceptInvite, declineInvite, type InviteKey } from '../../store/members';
 import { space } from '../../theme';
-import { AnswerButtons } from '../social/AnswerButtons';
-import { Avatar, Card, Text, showToast } from '../ui';
+import { AnswerButtons, Avatar, Card, showToast, Text } from '../ui';
 import { RightsTags } from './RightsTags';
 
 interface InvitationCardProps {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useT } from '../../i18n';
 import { editMember } from '../../store/members';
-import { SheetSubmit } from '../social/SheetSubmit';
+import { SheetSubmit } from '../form';
 import { Sheet } from '../ui';
 import { RightsFields } from './RightsFields';
 

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { useVehicles } from '../../store/vehicles';
 import { space } from '../../theme';
-import { visibilityOptions } from '../form';
+import { vehicleOption, visibilityOptions } from '../form';
 import { Chips } from '../ui';
-import { vehicleOption } from './vehicleOption';
 
 export const ALL = 'all';
 

@@ -4,11 +4,19 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useFormat } from '../../format';
 import { useT } from '../../i18n';
 import { useVehicles, useVehiclesThatAllow } from '../../store/vehicles';
-import { ChoiceField, FormSection, SelectField, SwitchField, TextField, VisibilityField } from '../form';
+import {
+  ChoiceField,
+  FormSection,
+  NO_VEHICLE,
+  SelectField,
+  SwitchField,
+  TextField,
+  vehicleOption,
+  VisibilityField,
+} from '../form';
 import { Banner } from '../ui';
 import { radiusLabel } from './radiusLabel';
-import { NO_VEHICLE, type RouteValues } from './routeValues';
-import { vehicleOption } from './vehicleOption';
+import type { RouteValues } from './routeValues';
 
 interface FieldsProps {
   control: Control<RouteValues>;

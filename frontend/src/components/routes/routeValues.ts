@@ -1,7 +1,5 @@
 import type { RouteFields } from '@odomark/core';
-import { checkedEntry } from '../form';
-
-export const NO_VEHICLE = 'none';
+import { checkedEntry, NO_VEHICLE } from '../form';
 
 export type RouteValues = Omit<RouteFields, 'vehicleId'> & { vehicleId: string };
 

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useT } from '../../i18n';
 import { useFriendships, useProfile } from '../../store/account';
 import { answerFriend, removeFriend, requestFriend } from '../../store/friends';
-import { Button, confirm } from '../ui';
-import { AnswerButtons } from './AnswerButtons';
+import { AnswerButtons, Button, confirm } from '../ui';
 
 interface FriendshipButtonsProps {
   user: UserSummary;

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useT } from '../../i18n';
 import { sendReport, type Report } from '../../store/friends';
-import { SelectField, TextField } from '../form';
+import { SelectField, SheetSubmit, TextField } from '../form';
 import { Sheet, Text, showToast } from '../ui';
-import { SheetSubmit } from './SheetSubmit';
 
 interface ReportSheetProps extends Pick<Report, 'subject' | 'subjectId'> {
   visible: boolean;

@@ -4,10 +4,18 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useT } from '../../i18n';
 import { usePlan } from '../../store/account';
 import { useVehicles } from '../../store/vehicles';
-import { ChoiceField, Choices, DateField, FieldFrame, FormSection, SelectField } from '../form';
+import {
+  ChoiceField,
+  Choices,
+  DateField,
+  FieldFrame,
+  FormSection,
+  SelectField,
+  vehicleOption,
+} from '../form';
 import { showUpgradePrompt } from '../ui';
+import { CONTENT_ICONS } from './contentIcons';
 import { ALL_VEHICLES, EXPORT_PERIODS, type ExportValues } from './exportForm';
-import { CONTENT_ICONS, vehicleOptions } from './options';
 
 interface ExportFieldsProps {
   form: UseFormReturn<ExportValues>;
@@ -33,7 +41,7 @@ export function ExportFields({ form: { control, setValue } }: ExportFieldsProps)
           label={t('transfer.vehicle')}
           options={[
             { value: ALL_VEHICLES, label: t('transfer.export.allVehicles'), icon: 'albums-outline' },
-            ...vehicleOptions(vehicles),
+            ...vehicles.map(vehicleOption),
           ]}
         />
         <ChoiceField

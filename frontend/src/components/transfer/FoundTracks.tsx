@@ -4,8 +4,8 @@ import { currentFormat, useFormat } from '../../format';
 import { t as translate, useT } from '../../i18n';
 import { FormSection } from '../form';
 import { Banner, Row, RowGroup } from '../ui';
+import { CONTENT_ICONS } from './contentIcons';
 import { detailLine } from './detailLine';
-import { CONTENT_ICONS } from './options';
 
 interface FoundTracksProps {
   tracks: readonly ImportTrack[];

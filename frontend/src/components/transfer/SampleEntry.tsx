@@ -4,8 +4,8 @@ import { useFormat } from '../../format';
 import { useT } from '../../i18n';
 import { CATEGORY_LOOKS } from '../../theme';
 import { Row } from '../ui';
+import { CONTENT_ICONS } from './contentIcons';
 import { detailLine } from './detailLine';
-import { CONTENT_ICONS } from './options';
 
 interface SampleEntryProps {
   entry: ImportEntry;

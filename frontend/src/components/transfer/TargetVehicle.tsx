@@ -2,8 +2,7 @@ import type { Action, Vehicle } from '@odomark/core';
 import { useState, type ReactElement } from 'react';
 import { useT } from '../../i18n';
 import { useVehiclesThatAllow } from '../../store/vehicles';
-import { FieldFrame, Select } from '../form';
-import { vehicleOptions } from './options';
+import { FieldFrame, NO_VEHICLE, Select, vehicleOption } from '../form';
 
 interface Target {
   vehicles: readonly Vehicle[];
@@ -14,8 +13,6 @@ interface Target {
 interface TargetVehicleProps extends Target {
   optional?: boolean;
 }
-
-const NO_VEHICLE = 'none';
 
 /** Of several vehicles none is chosen for the user, since an import into the wrong one is tedious to undo. */
 export function useTargetVehicle(action: Action, openedFromId: string | undefined): Target {
@@ -34,7 +31,7 @@ export function TargetVehicle({
   const t = useT();
   if (vehicles.length === 0) return null;
   const label = t('transfer.import.into');
-  const options = vehicleOptions(vehicles);
+  const options = vehicles.map(vehicleOption);
   if (optional) options.push({ value: NO_VEHICLE, label: t('transfer.import.noVehicle'), icon: 'remove' });
   return (
     <FieldFrame label={label}>

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useLanguage, useT } from '../../i18n';
 import { useLoaded, useRoutes } from '../../store/entries';
 import { importTracks } from '../../store/imports';
-import { SwitchRow } from '../form/SwitchRow';
+import { SwitchRow } from '../form';
 import { SkeletonList } from '../ui';
 import { FoundTracks, trackTitle } from './FoundTracks';
 import { MainAction } from './MainAction';

@@ -1,3 +1,4 @@
+export { AnswerButtons } from './AnswerButtons';
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button } from './Button';

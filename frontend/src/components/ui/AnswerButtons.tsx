@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
-import { Button } from '../ui';
+import { Button } from './Button';
 
 interface AnswerButtonsProps {
   onAccept(): Promise<unknown>;

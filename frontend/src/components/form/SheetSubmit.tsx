@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useSubmit } from '../form';
 import { Banner, Button } from '../ui';
+import { useSubmit } from './useSubmit';
 
 interface SheetSubmitProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
