@@ -14,15 +14,12 @@ interface SecondaryAction {
   icon?: IconName;
   /** True leaves the form, with no question about unsaved changes. */
   onPress(): Promise<boolean>;
-  onDone?(): void;
 }
 
 interface FormScreenProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   title: string;
   subtitle?: string;
-  saveLabel?: string;
-  actions?: ReactNode;
   /** Delete or Discard, beside Save. */
   secondary?: SecondaryAction;
   fieldNames?: FieldNames<Values>;
@@ -36,7 +33,7 @@ interface FormScreenProps<Values extends FieldValues> {
 }
 
 export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactElement {
-  const { form, title, subtitle, actions, secondary, unsaved = false } = props;
+  const { form, title, subtitle, secondary, unsaved = false } = props;
   const t = useT();
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
@@ -59,7 +56,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   );
 
   async function runSecondary(): Promise<void> {
-    if (await secondary?.onPress()) leave(secondary?.onDone);
+    if (await secondary?.onPress()) leave();
   }
 
   const footer = (
@@ -76,18 +73,13 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
             style={styles.secondary}
           />
         )}
-        <Button
-          label={props.saveLabel ?? t('common.save')}
-          busy={busy || leaving}
-          onPress={submit}
-          style={styles.save}
-        />
+        <Button label={t('common.save')} busy={busy || leaving} onPress={submit} style={styles.save} />
       </View>
     </>
   );
 
   return (
-    <Screen back="close" scroll={false} title={title} subtitle={subtitle} actions={actions} footer={footer}>
+    <Screen back="close" scroll={false} title={title} subtitle={subtitle} footer={footer}>
       <FormScroll>{props.children}</FormScroll>
     </Screen>
   );

@@ -7,10 +7,6 @@ import type { Option } from '../ui';
 import { ChoiceField } from './ChoiceField';
 import type { FieldProps } from './useField';
 
-interface VisibilityFieldProps<Values extends FieldValues> extends Omit<FieldProps<Values>, 'label'> {
-  label?: string;
-}
-
 export function visibilityOptions(t: Translate): Option<Visibility>[] {
   return VISIBILITIES.map((value) => ({
     value,
@@ -21,7 +17,7 @@ export function visibilityOptions(t: Translate): Option<Visibility>[] {
 }
 
 export function VisibilityField<Values extends FieldValues>(
-  props: VisibilityFieldProps<Values>,
+  props: Omit<FieldProps<Values>, 'label'>,
 ): ReactElement {
   const t = useT();
   return <ChoiceField label={t('common.visibilityLabel')} options={visibilityOptions(t)} {...props} />;

@@ -5,15 +5,13 @@ import { Touchable } from './Touchable';
 
 interface CardProps {
   onPress?(): unknown;
-  /** What a press does, where the content does not say. */
-  label?: string;
   edge?: Tone;
   padded?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ onPress, label, edge, padded = true, style, children }: CardProps): ReactElement {
+export function Card({ onPress, edge, padded = true, style, children }: CardProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
   const look = [
@@ -24,7 +22,7 @@ export function Card({ onPress, label, edge, padded = true, style, children }: C
   ];
   if (!onPress) return <View style={look}>{children}</View>;
   return (
-    <Touchable label={label} onPress={onPress} style={look}>
+    <Touchable onPress={onPress} style={look}>
       {children}
     </Touchable>
   );

@@ -9,7 +9,7 @@ interface IconButtonProps {
   label: string;
   onPress(): unknown;
   /** `overlay` sits on a photo. */
-  variant?: 'plain' | 'outline' | 'solid' | 'overlay';
+  variant?: 'plain' | 'outline' | 'overlay';
   color?: TextColor;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -23,10 +23,9 @@ export function IconButton({
   ...props
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
-  const onSolid = variant === 'solid' || variant === 'overlay';
   return (
     <Touchable style={[styles.plain, styles[variant], style]} {...props}>
-      <Icon name={icon} size={22} color={color ?? (onSolid ? 'onSolid' : 'ink')} />
+      <Icon name={icon} size={22} color={color ?? (variant === 'overlay' ? 'onSolid' : 'ink')} />
     </Touchable>
   );
 }
@@ -40,6 +39,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.md,
   },
   outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
-  solid: { backgroundColor: colors.brand },
   overlay: { backgroundColor: colors.scrim, borderRadius: radius.pill },
 }));

@@ -9,11 +9,9 @@ interface SearchBoxProps {
   label: string;
   value: string;
   onChange(text: string): void;
-  onSubmit?(): void;
-  autoFocus?: boolean;
 }
 
-export function SearchBox({ onChange, onSubmit, ...props }: SearchBoxProps): ReactElement {
+export function SearchBox({ onChange, ...props }: SearchBoxProps): ReactElement {
   const t = useT();
   return (
     <Input
@@ -24,7 +22,6 @@ export function SearchBox({ onChange, onSubmit, ...props }: SearchBoxProps): Rea
       autoCorrect={false}
       returnKeyType="search"
       onChangeText={onChange}
-      onSubmitEditing={onSubmit}
       right={
         props.value !== '' && (
           <IconButton

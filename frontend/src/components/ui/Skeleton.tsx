@@ -1,11 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, View, type DimensionValue } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useT } from '../../i18n';
 import { radius, space, themedStyles } from '../../theme';
 
 interface SkeletonProps {
   height?: number;
-  width?: DimensionValue;
 }
 
 interface SkeletonListProps {
@@ -13,7 +12,7 @@ interface SkeletonListProps {
   height?: number;
 }
 
-export function Skeleton({ height = 80, width }: SkeletonProps): ReactElement {
+export function Skeleton({ height = 80 }: SkeletonProps): ReactElement {
   const styles = useStyles();
   const [opacity] = useState(() => new Animated.Value(0.7));
 
@@ -26,7 +25,7 @@ export function Skeleton({ height = 80, width }: SkeletonProps): ReactElement {
     return () => pulse.stop();
   }, [opacity]);
 
-  return <Animated.View style={[styles.block, { height, width, opacity }]} />;
+  return <Animated.View style={[styles.block, { height, opacity }]} />;
 }
 
 export function SkeletonList({ count = 3, height }: SkeletonListProps): ReactElement {
