@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ALL, matches, type RouteFilter } from '../../src/components/routes/RouteFilters';
+import { ALL, matches, type RouteFilter } from '../../src/components/routes/routeFilter';
 import { RouteList } from '../../src/components/routes/RouteList';
 import { Feed } from '../../src/components/social/Feed';
 import { Screen, Segmented } from '../../src/components/ui';

@@ -1,4 +1,3 @@
-import type { Route, Visibility } from '@odomark/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
@@ -6,22 +5,7 @@ import { useVehicles } from '../../store/vehicles';
 import { space } from '../../theme';
 import { vehicleOption, visibilityOptions } from '../form';
 import { Chips } from '../ui';
-
-export const ALL = 'all';
-
-export interface RouteFilter {
-  vehicleId: string;
-  visibility: Visibility | typeof ALL;
-}
-
-export const NO_FILTER: RouteFilter = { vehicleId: ALL, visibility: ALL };
-
-export function matches(route: Route, { vehicleId, visibility }: RouteFilter): boolean {
-  return (
-    (vehicleId === ALL || route.vehicleId === vehicleId) &&
-    (visibility === ALL || route.visibility === visibility)
-  );
-}
+import { ALL, type RouteFilter } from './routeFilter';
 
 export interface RouteFilterProps {
   filter: RouteFilter;

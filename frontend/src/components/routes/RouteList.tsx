@@ -10,7 +10,8 @@ import { syncNow } from '../../store/online';
 import { space } from '../../theme';
 import { EmptyState, ScreenScroll, SkeletonList } from '../ui';
 import { RouteCard } from './RouteCard';
-import { NO_FILTER, RouteFilters, type RouteFilterProps } from './RouteFilters';
+import { NO_FILTER } from './routeFilter';
+import { RouteFilters, type RouteFilterProps } from './RouteFilters';
 import { SnapshotTaker } from './SnapshotTaker';
 
 interface RouteListProps extends RouteFilterProps {
