@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { siblingUrl } from '../../dev/server/database';
+import { retryHeld } from '../../frontend/src/sync/actions/attention';
 import { createDatabase, startTestServer, type TestDatabase, type TestServer } from '../support';
 import {
   CAR,
@@ -13,6 +14,7 @@ import {
   newDriver,
   newOwner,
   service,
+  share,
 } from './support';
 
 let server: TestServer;
@@ -101,4 +103,35 @@ test('an entry that was acknowledged, and lost to a restore before any pull, is 
   await restartOn(backup, phone);
   await phone.launch();
   expect((await entriesOnServer(await server.signIn(user.email))).expenses).toHaveProperty(id);
+});
+
+test('an edit that reaches the restored server first does not keep back the earlier ones', async () => {
+  const { user, phone } = await newDriver(server);
+  const route = await phone.add('routes', { title: 'Old', visibility: 'public' });
+  await takeBackup(phone);
+  await phone.edit('routes', route, { title: 'Hidden', visibility: 'private' });
+  await phone.setOnline(false);
+  await phone.edit('routes', route, { title: 'Renamed during the outage' });
+
+  await restartOn(backup, phone);
+  await phone.setOnline(true);
+  const { routes } = await entriesOnServer(await server.signIn(user.email));
+  expect(routes[route]).toMatchObject({ title: 'Renamed during the outage', visibility: 'private' });
+});
+
+test('a member whose place a restore undid keeps their records, and sends them when invited again', async () => {
+  const [owner, { user, phone }] = [await newOwner(server), await newDriver(server)];
+  await takeBackup(phone);
+  await share(await server.signIn(owner.user.email), owner.car, await server.signIn(user.email));
+  await phone.sync();
+  const id = await phone.add('expenses', expense(owner.car));
+
+  await restartOn(backup, phone);
+  await phone.sync();
+  expect(phone.attention).toMatchObject([{ item: { entryId: id }, hold: { cause: 'missing' } }]);
+
+  const inviter = await server.signIn(owner.user.email);
+  await share(inviter, owner.car, await server.signIn(user.email));
+  await phone.run((engine) => retryHeld(engine, phone.attention[0].item.id));
+  expect((await entriesOnServer(inviter)).expenses).toHaveProperty(id);
 });

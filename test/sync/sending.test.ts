@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { FAULTS, entriesOnServer, expense, failure, newOwner, serverForThisFile } from './support';
+import { CAR, FAULTS, entriesOnServer, expense, failure, newOwner, serverForThisFile } from './support';
 
 const server = serverForThisFile();
 
@@ -77,4 +77,39 @@ test('an acknowledged write stays on screen until a pull brings it, and is not s
   expect(phone.view.list('expenses')).toMatchObject([{ id }]);
   expect(phone.engine.queue.index.isPending(id)).toBe(false);
   expect(phone.line.sent('sendBatch')).toHaveLength(1);
+});
+
+test.each([
+  ['made private', (phone, id) => phone.edit('routes', id, { visibility: 'private' })],
+  ['deleted', (phone, id) => phone.delete('routes', id)],
+  ['protected', (phone, id) => phone.edit('routes', id, { protectionOn: true, protectionRadiusM: 2000 })],
+])('a route that is %s before it was sent never shows, wherever the signal drops', async (_, retract) => {
+  const [{ user, phone, car }, viewer] = [await newOwner(server), await server.signIn()];
+  await phone.setOnline(false);
+  const id = await phone.add('routes', { title: 'Home', visibility: 'public', protectionOn: false });
+  // A new vehicle ends a request.
+  await phone.delete('vehicles', car);
+  await phone.add('vehicles', CAR);
+  await retract(phone, id);
+
+  phone.line.requests = [];
+  phone.line.faultFor = () => (phone.line.sent('sendBatch').length > 1 ? 'lostRequest' : undefined);
+  await phone.setOnline(true);
+  expect((await user.attempt('getRoute', { params: { id } })).status).toBe(200);
+  expect((await viewer.attempt('getRoute', { params: { id } })).body.polyline ?? '').toBe('');
+});
+
+test('a rename does not renew an earlier choice to share, which another device has since undone', async () => {
+  const { user, phone } = await newOwner(server);
+  const id = await phone.add('routes', { title: 'Home', visibility: 'friends' });
+  await phone.setOnline(false);
+  await phone.edit('routes', id, { visibility: 'public' });
+  const updatedAt = new Date(Date.parse(phone.view.row('routes', id).updatedAt) + 1).toISOString();
+  await user.call('editRoute', { params: { id }, body: { visibility: 'private', updatedAt } });
+  await phone.edit('routes', id, { title: 'Renamed' });
+  await phone.setOnline(true);
+  expect(await user.call('getRoute', { params: { id } })).toMatchObject({
+    title: 'Renamed',
+    visibility: 'private',
+  });
 });

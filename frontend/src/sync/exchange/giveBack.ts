@@ -15,7 +15,7 @@ import { ownThenOldest } from '../view/orders';
 type Row = EntryRows[EntryKind];
 
 /** What the user made, or what belongs to their vehicles, in an order in which the server can take it. */
-function ownEntries({ account, shards }: Cache, stillReadable: ReadonlySet<string>): [EntryKind, Row][] {
+function ownEntries({ account, shards }: Cache): [EntryKind, Row][] {
   const userId = account.profile.id;
   const vehicles = account.vehicles.filter(({ ownerId }) => ownerId === userId).sort(ownThenOldest(userId));
   const owned = new Set(vehicles.map(({ id }) => id));
@@ -24,8 +24,7 @@ function ownEntries({ account, shards }: Cache, stillReadable: ReadonlySet<strin
   for (const route of shards.routes.rows.values()) entries.push(['routes', route]);
   for (const kind of ['maintenance', 'expenses', 'documents'] as const) {
     for (const record of shards[kind].rows.values()) {
-      const madeHere = record.createdBy === userId && stillReadable.has(record.vehicleId);
-      if (madeHere || owned.has(record.vehicleId)) entries.push([kind, record]);
+      if (record.createdBy === userId || owned.has(record.vehicleId)) entries.push([kind, record]);
     }
   }
   return entries;
@@ -39,7 +38,8 @@ function restoring(kind: EntryKind, kept: Row, served: Row | null | undefined): 
     const figures = kind === 'routes' ? routeFiguresSchema.parse(kept) : undefined;
     return [{ ...draft, method: 'PUT', body: entry, figures }];
   }
-  if (served === null || Date.parse(served.updatedAt) >= Date.parse(kept.updatedAt)) return [];
+  // A row that has been edited since the restore may still lack earlier edits. The server judges each field.
+  if (served === null || served.updatedAt === kept.updatedAt) return [];
   const body = changedFields(writtenFields(kind, served), entry);
   return Object.keys(body).length > 0 ? [{ ...draft, method: 'PATCH', body, entry }] : [];
 }
@@ -55,7 +55,7 @@ export async function giveBack({ cache, queue }: Parts, changes: readonly Change
 
   const items = queue.all();
   const queued = new Set(items.filter((item) => item.restores).map(({ entryId }) => entryId));
-  const drafts = ownEntries(cache, readableVehicleIds(account)).flatMap(([kind, row]) =>
+  const drafts = ownEntries(cache).flatMap(([kind, row]) =>
     queued.has(row.id) ? [] : restoring(kind, row, served.get(row.id)),
   );
   const doubtful = items.filter(({ sent, hold }) => sent || hold?.code === 'not_found');

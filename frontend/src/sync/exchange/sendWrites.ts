@@ -1,16 +1,27 @@
 import { LIMITS, Refusal, type ErrorBody, type Write } from '@odomark/core';
 import { ApiError, isFinalRefusal, isFinalStatus } from '../../api/apiError';
 import type { Parts } from '../parts';
-import { DAMAGED, toStored, type QueueItem } from '../queue/item';
+import { DAMAGED, inSendingOrder, toStored, type QueueItem } from '../queue/item';
 import type { Tracks } from './tracks';
 import { fileAnswers, refusedWith, type Answer } from './verdicts';
 
 // Well under the server's limit on a body, and small enough to get through on a poor signal.
 const BATCH_CHARACTERS = 256_000;
 
+const SHARING = ['visibility', 'protectionOn', 'protectionRadiusM'];
+
 interface Outgoing {
   item: QueueItem;
   write: Write;
+}
+
+/** A route's write takes on the sharing chosen after it, in case the signal drops before those writes follow. */
+function withLaterSharing(item: QueueItem, routeEdits: readonly QueueItem[]): QueueItem {
+  const later = routeEdits
+    .filter((edit) => edit.entryId === item.entryId && inSendingOrder(item, edit) < 0)
+    .flatMap(({ body }) => Object.entries(body ?? { visibility: 'private' }))
+    .filter(([name]) => SHARING.includes(name));
+  return { ...item, body: item.body && { ...item.body, ...Object.fromEntries(later) } };
 }
 
 /** Null when a route's track has gone from the disk. */
@@ -27,8 +38,11 @@ async function nextBatch({ queue, inTurn }: Parts, tracks: Tracks): Promise<Outg
   return inTurn(async () => {
     const batch: Outgoing[] = [];
     let characters = 0;
+    const routeEdits = [...queue.index.writes.values()].filter(
+      ({ kind, method }) => kind === 'routes' && method !== 'PUT',
+    );
     for (const item of queue.index.writes.values()) {
-      const write = await writeOf(item, tracks);
+      const write = await writeOf(withLaterSharing(item, routeEdits), tracks);
       if (!write) {
         await queue.put([{ ...item, hold: DAMAGED }]);
         break;
