@@ -1,11 +1,10 @@
-import { cleanTrack, dayToDate, encodeTrack, type Position, type Visibility } from '@odomark/core';
+import { cleanTrack, dayToDate, encodeTrack, HOUR_MS, type Position, type Visibility } from '@odomark/core';
 import { generateDrive, generateLoop, seededRandom, type DriveKind } from '../drives';
 import { entry, type DemoEntry } from './demoUser';
 import { HISTORY_DAYS, dayBefore } from './records';
 
 const HOME: Position = [45.87, 6.08];
 const WORK: Position = [45.95, 6.16];
-const HOUR_MS = 3_600_000;
 
 /** A kind of drive that someone makes again and again. Every other country drive is a loop. */
 export interface Habit {

@@ -1,4 +1,4 @@
-import { LIMITS } from '@odomark/core';
+import { DAY_MS, LIMITS } from '@odomark/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { add, answer, at } from './helpers/entries';
 import { addMember, invitation, serverForFile, subscriber } from './helpers/people';
@@ -68,7 +68,7 @@ describe('an invite by link', () => {
   it('lasts seven days', async () => {
     const link = await invite();
     expect(link.inviteUrl).toMatch(new RegExp(`/invite/${link.inviteCode}$`));
-    expect(Date.parse(link.expiresAt) - Date.parse(link.createdAt)).toBe(7 * 86_400_000);
+    expect(Date.parse(link.expiresAt) - Date.parse(link.createdAt)).toBe(7 * DAY_MS);
     expect(await guest.call('getInvite', byCode(link))).toMatchObject({
       vehicleName: 'Estate',
       owner: { id: owner.id },

@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '@odomark/core';
 import { expect, it } from 'vitest';
 import { serverForFile } from './helpers/people';
 
 const server = serverForFile();
 
-const minutesAgo = (minutes: number) => new Date(Date.now() - minutes * 60_000).toISOString();
+const minutesAgo = (minutes: number) => new Date(Date.now() - minutes * MINUTE_MS).toISOString();
 
 it('merges edits field by field, and tells the author of one that lost', async () => {
   const user = await server.signIn();

@@ -1,4 +1,4 @@
-import { cleanTrack, encodeTrack, routeFigures } from '@odomark/core';
+import { cleanTrack, encodeTrack, HOUR_MS, routeFigures } from '@odomark/core';
 import { describe, expect, it } from 'vitest';
 import { generateDrive } from '../../dev/drives';
 import { BODIES, MORNING, add, answer, at, creation, edit, ids, straightDrive } from './helpers/entries';
@@ -51,7 +51,7 @@ describe('a route', () => {
   it('is listed newest first, and leaves nothing of its track once deleted', async () => {
     const user = await server.signIn();
     const later = await add(user, 'Route', {
-      polyline: encodeTrack(straightDrive({ startAt: MORNING + 3_600_000 })),
+      polyline: encodeTrack(straightDrive({ startAt: MORNING + HOUR_MS })),
     });
     const earlier = await add(user, 'Route', { visibility: 'friends' });
     const first = await user.call('listRoutes', { query: { limit: 1 } });

@@ -3,7 +3,7 @@ import { mkdir, readdir, utimes } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { photoPath } from '@odomark/core';
+import { DAY_MS, photoPath } from '@odomark/core';
 import { expect, it, onTestFinished } from 'vitest';
 import { add, ids } from '../api/helpers/entries';
 import { serverForFile } from '../api/helpers/people';
@@ -66,7 +66,7 @@ it('removes its own backups after four weeks, and nothing else', async () => {
   const folder = await scratchFolder();
   const ages = { 'odomark-20000101T000000Z': 29, 'odomark-20000102T000000Z': 27, 'odomark-notes': 99 };
   for (const [name, days] of Object.entries(ages)) {
-    const madeAt = new Date(Date.now() - days * 86_400_000);
+    const madeAt = new Date(Date.now() - days * DAY_MS);
     await mkdir(join(folder, name));
     await utimes(join(folder, name), madeAt, madeAt);
   }

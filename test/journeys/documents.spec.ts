@@ -1,4 +1,4 @@
-import { plusDays, plusMonths } from '@odomark/core';
+import { HOUR_MS, plusDays, plusMonths } from '@odomark/core';
 import {
   button,
   deleteOpenRecord,
@@ -14,7 +14,7 @@ import { expect, seedDocument, seedVehicle, test } from './support';
 function atNoon() {
   const hoursAhead = 12 - new Date().getUTCHours();
   const timezoneId = `Etc/GMT${hoursAhead > 0 ? '-' : '+'}${Math.abs(hoursAhead)}`;
-  const today = new Date(Date.now() + hoursAhead * 3_600_000).toISOString().slice(0, 10);
+  const today = new Date(Date.now() + hoursAhead * HOUR_MS).toISOString().slice(0, 10);
   return { timezoneId, inDays: (days) => plusDays(today, days) };
 }
 

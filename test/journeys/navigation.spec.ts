@@ -1,3 +1,4 @@
+import { DAY_MS } from '@odomark/core';
 import { generateDrive } from '../../dev/drives';
 import { expect, seedRoute, seedVehicle, test } from './support';
 
@@ -5,7 +6,7 @@ const ROUTES = 60;
 
 test('a list under another screen mounts no more rows, and is out of sight', async ({ openPhone, user }) => {
   await seedVehicle(user);
-  const fixes = generateDrive({ seed: 1, startAt: Date.now() - 86_400_000, fixes: 30 });
+  const fixes = generateDrive({ seed: 1, startAt: Date.now() - DAY_MS, fixes: 30 });
   for (let count = 0; count < ROUTES; count++) await seedRoute(user, { title: 'Errand' }, fixes);
   const phone = await openPhone(user);
   const { page } = phone;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { localDay } from '@odomark/core';
+import { DAY_MS, localDay } from '@odomark/core';
 import { expect, test } from 'vitest';
 import { discardHeld, intendedFields, retryHeld } from '../../frontend/src/sync/actions/attention';
 import { addPhotos } from '../../frontend/src/sync/actions/photos';
@@ -164,7 +164,7 @@ test('correcting a refused service keeps the order of its edits and those of its
 test('an entry that a wrong clock dated in the future can be corrected', async () => {
   const { user, phone } = await newDriver(server);
   await phone.setOnline(false);
-  phone.clockErrorMs = 30 * 86_400_000;
+  phone.clockErrorMs = 30 * DAY_MS;
   const date = localDay(phone.sessions.clock.now());
   const id = await phone.add('expenses', expense(await phone.add('vehicles', CAR), { date }));
   await phone.setOnline(true);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@odomark/core';
 import { expect, test } from 'vitest';
 import { saveRoute } from '../../frontend/src/sync/actions/entries';
 import { editProfile } from '../../frontend/src/sync/actions/profile';
@@ -17,7 +18,6 @@ import {
 } from './support';
 
 const server = serverForThisFile();
-const DAY_MS = 86_400_000;
 
 test('what is made offline shows at once, survives a kill, and is what the server later holds', async () => {
   const { user, phone } = await newDriver(server);

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@odomark/core';
 import { IsNull, Not } from 'typeorm';
 import { PhotoEntity } from '../entities/photo';
 import { UserEntity } from '../entities/user';
@@ -6,7 +7,7 @@ import { revokeProviderTokens } from '../services/auth/socialIdentities';
 import { forEachItem } from './forEachItem';
 
 // Apple being out of reach may delay an erasure, but never beyond this.
-const REVOCATION_PATIENCE_MS = 3 * 24 * 60 * 60_000;
+const REVOCATION_PATIENCE_MS = 3 * DAY_MS;
 
 /** Removes what is left of deleted accounts. Rows in other tables follow the user's by their foreign keys. */
 export async function eraseAccounts(services: Services): Promise<void> {

@@ -1,4 +1,4 @@
-import { STORE_PLATFORMS, type StorePlatform } from '@odomark/core';
+import { DAY_MS, STORE_PLATFORMS, type StorePlatform } from '@odomark/core';
 import { In, MoreThan } from 'typeorm';
 import { EntitlementEntity } from '../entities/entitlement';
 import type { Services } from '../serverServices';
@@ -6,7 +6,7 @@ import { recheckPurchase } from '../services/billing/purchases';
 import { forEachItem } from './forEachItem';
 
 // Both stores give up on a failed payment within 60 days.
-const RECOVERABLE_MS = 60 * 24 * 60 * 60_000;
+const RECOVERABLE_MS = 60 * DAY_MS;
 
 /** Makes up for any store notification that never arrived. */
 export async function recheckPurchases(services: Services): Promise<void> {

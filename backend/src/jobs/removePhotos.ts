@@ -1,9 +1,10 @@
+import { HOUR_MS } from '@odomark/core';
 import { LessThan, type FindOptionsWhere } from 'typeorm';
 import { PhotoEntity, type Photo } from '../entities/photo';
 import type { Services } from '../serverServices';
 import { forEachItem } from './forEachItem';
 
-const ABANDONED_AFTER_MS = 60 * 60_000;
+const ABANDONED_AFTER_MS = HOUR_MS;
 const PHOTOS_PER_RUN = 2000;
 
 /** Removes the files of deleted photos, and of uploads that never finished. */

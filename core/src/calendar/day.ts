@@ -2,10 +2,11 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
+import { HOUR_MS } from './durations';
 
 // Days are `YYYY-MM-DD` text, so that they never move with the time zone.
 
-const FURTHEST_AHEAD_OF_UTC_MS = 14 * 3_600_000;
+const FURTHEST_AHEAD_OF_UTC_MS = 14 * HOUR_MS;
 
 /** The calendar day of an instant on this device. */
 export function localDay(instant: Date | number): string {

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { DAY_MS } from '../calendar';
 import { currencyDecimals, roundAmount } from '../money';
 
-export const DAY_MS = 86_400_000;
 /** Spreadsheets count days from the end of 1899. This is their number for 1 January 1970. */
 export const EPOCH_SERIAL = 25_569;
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '../calendar';
 import { added, afterSaving, layoutOf, planOf, TODAY, VEHICLE_ID } from '../import/testKit';
 import { checkEntry, EXPENSE_CATEGORIES, QUANTITY_UNITS } from '../model';
 import { currencyDecimals } from '../money';
@@ -102,7 +103,7 @@ describe('export, then import', () => {
       category: fc.constantFrom(...EXPENSE_CATEGORIES),
       date: fc
         .integer({ min: 0, max: 20_000 })
-        .map((day) => new Date(day * 86_400_000).toISOString().slice(0, 10)),
+        .map((day) => new Date(day * DAY_MS).toISOString().slice(0, 10)),
       minorUnits: fc.integer({ min: 1, max: 999_999 }),
       currency: fc.constantFrom('EUR', 'JPY', 'KWD', 'XCD'),
       odometerKm: fc.option(

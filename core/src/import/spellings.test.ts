@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '../calendar';
 import { UnreadableFile } from './messages/faults';
 import { added, planOf } from './testKit';
 
@@ -23,7 +24,7 @@ const DATE_SPELLINGS = [
   (y, m, d) => `Monday, ${ENGLISH[m - 1]} ${d}th, ${y}`,
   (y, m, d) => `${d} ${FRENCH[m - 1]} ${y}`,
   (y, m, d) => `${d}. ${GERMAN[m - 1]} ${y}`,
-  (y, m, d) => String(Date.UTC(y, m - 1, d) / 86_400_000 + 25_569),
+  (y, m, d) => String(Date.UTC(y, m - 1, d) / DAY_MS + 25_569),
 ];
 
 const fills = fc.array(

@@ -1,10 +1,9 @@
+import { HOUR_MS } from '../calendar';
 import type { RouteFigures } from '../model';
 import { encodeTrack, type CheckedTrack, type Point, type Segment } from '../track';
 import { measureTrack, thumbnailLine } from '../track/figures';
 import { cutZones } from './cut';
 import type { Zone } from './zones';
-
-const HOUR_MS = 3_600_000;
 
 export interface ViewerRoute extends RouteFigures {
   polyline: string;

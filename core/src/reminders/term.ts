@@ -1,8 +1,7 @@
-import { daysBetween, plusDays, plusMonths } from '../calendar';
+import { DAYS_PER_MONTH, daysBetween, plusDays, plusMonths } from '../calendar';
 import type { DocumentFields, VehicleDocument } from '../model';
 
 const USUAL_TERM_MONTHS = 12;
-const DAYS_PER_MONTH = 365.25 / 12;
 
 type Term = Pick<DocumentFields, 'startDate' | 'expiryDate'>;
 

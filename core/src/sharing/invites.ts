@@ -1,4 +1,5 @@
 import { PLAN_LIMITS, type Relation } from '../access';
+import { DAY_MS } from '../calendar';
 import { Refusal } from '../messages';
 import {
   INVITE_LIFETIME_DAYS,
@@ -9,8 +10,6 @@ import {
   type Membership,
   type Plan,
 } from '../model';
-
-const DAY_MS = 86_400_000;
 
 /** A link invite has a code, and no user until someone accepts it. */
 export type StoredMember = Omit<Member, 'vehicleName' | 'owner' | 'user' | 'inviteUrl'>;

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../calendar';
 import { distanceM } from './geo';
 import { TRACK_RULES } from './rules';
 import type { Point } from './types';
@@ -7,7 +8,7 @@ export const CONVINCING_FIXES = 15;
 /** A shorter halt needs no point of its own: the next leg carries its time. */
 const NOTED_HALT_MS = 10_000;
 /** Keeps a vehicle that is parked for days from looking like a stray date. */
-const PARKED_POINT_EVERY_MS = 3_600_000;
+const PARKED_POINT_EVERY_MS = HOUR_MS;
 
 /** Fixes that agree with one another, thinned to the points worth keeping. */
 export class Chain {

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { DAY_MS } from '../calendar';
 import { cleanTrack, LiveTrack, routeFigures, wholeTrack } from '.';
 
 const START = Date.UTC(2026, 4, 1);
-const YEAR_MS = 365 * 86_400_000;
+const YEAR_MS = 365 * DAY_MS;
 
 /** Hairpins, so that a lost fix would cut a corner, with a long stop in the middle. */
 const DRIVE = Array.from({ length: 400 }, (_, index) => {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../calendar';
 import { KMH_PER_MPS } from './geo';
 
 /** The thresholds of recording. docs/recording.md explains each. */
@@ -10,7 +11,7 @@ export const TRACK_RULES = {
   parkedWithinM: 30,
   longestCountedStopMs: 60_000,
   elevationNoiseM: 3,
-  strayAfterMs: 24 * 3_600_000,
+  strayAfterMs: DAY_MS,
   shortRouteM: 100,
   shortRouteS: 30,
 } as const;

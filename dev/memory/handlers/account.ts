@@ -1,10 +1,11 @@
 import {
+  DAY_MS,
+  firstStamps,
+  givenUsername,
+  mergeFields,
   RECORD_KINDS,
   Refusal,
   UNIT_PRESETS,
-  givenUsername,
-  firstStamps,
-  mergeFields,
   type ProfileFields,
   type Session,
 } from '@odomark/core';
@@ -13,7 +14,7 @@ import { profileFor } from '../served';
 import type { Call, Handlers, State, StoredUser } from '../state';
 import { amend, clearVehicle, stampFor } from '../writes';
 
-const SUBSCRIPTION_MS = 30 * 86_400_000;
+const SUBSCRIPTION_MS = 30 * DAY_MS;
 
 function sixDigits(): string {
   return String(Math.floor(Math.random() * 1e6)).padStart(6, '0');

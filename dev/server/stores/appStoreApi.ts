@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@odomark/core';
 import type { FastifyInstance } from 'fastify';
 import { SignJWT, jwtVerify, type JWTPayload } from 'jose';
 import { ecKeys } from '../keys';
@@ -17,7 +18,7 @@ function signedTransaction({
   state,
   endsAt,
 }: StorePurchase): Promise<string> {
-  const anHourAgo = Date.now() - 3_600_000;
+  const anHourAgo = Date.now() - HOUR_MS;
   return sign({
     transactionId: receipt,
     originalTransactionId: receipt,

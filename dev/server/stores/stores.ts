@@ -1,14 +1,12 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import formbody from '@fastify/formbody';
 import type { Environment } from '@odomark/backend';
-import type { StorePlatform } from '@odomark/core';
+import { DAY_MS, type StorePlatform } from '@odomark/core';
 import { fastify } from 'fastify';
 import { ecKeys, privatePem, rsaKeys } from '../keys';
 import { serveAppStoreApi } from './appStoreApi';
 import { PUSH_EMAIL, servePlayApi } from './playApi';
 import { APP_ID, type FindPurchase, type StorePurchase } from './purchase';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 export interface Stores {
   /** The server's settings for asking here in place of the App Store and Google Play. */

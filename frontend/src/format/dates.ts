@@ -1,4 +1,4 @@
-import { localDay } from '@odomark/core';
+import { localDay, MINUTE_MS } from '@odomark/core';
 import { capitalised } from './words';
 
 export interface DateFormats {
@@ -42,7 +42,7 @@ export function dateFormats(locale: string): DateFormats {
 
   function time(instant: string | number): string {
     const date = new Date(instant);
-    return wallClock(date.getTime() - date.getTimezoneOffset() * 60_000);
+    return wallClock(date.getTime() - date.getTimezoneOffset() * MINUTE_MS);
   }
 
   return {

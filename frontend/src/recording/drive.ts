@@ -4,6 +4,7 @@ import {
   isAccurate,
   LIMITS,
   LiveTrack,
+  MINUTE_MS,
   wholeTrack,
   type Fix,
   type Segment,
@@ -19,7 +20,7 @@ import { extendTrail } from './trail';
 /** Android may restart the JavaScript engine between two fixes. That is no gap in the drive. */
 const UNBROKEN_WITHIN_MS = 10_000;
 const SILENT_AFTER_MS = 30_000;
-const ABANDONED_AFTER_MS = 30 * 60_000;
+const ABANDONED_AFTER_MS = 30 * MINUTE_MS;
 /** Stopping this far short of the limit leaves room for points that have not settled. */
 const SPARE_POINTS = 1000;
 

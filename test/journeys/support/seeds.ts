@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   cleanTrack,
+  DAY_MS,
   encodeTrack,
   localDay,
   plusDays,
@@ -11,8 +12,6 @@ import {
 } from '@odomark/core';
 import { generateDrive } from '../../../dev/drives';
 import type { TestUser } from '../../support';
-
-const DAY_MS = 86_400_000;
 
 function put<Name extends Extract<EndpointName, `put${string}`>>(user: TestUser, name: Name, fields: object) {
   const input = { params: { id: randomUUID() }, body: { updatedAt: new Date().toISOString(), ...fields } };

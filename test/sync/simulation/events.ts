@@ -1,10 +1,8 @@
-import { RECORDS_ACCESS } from '@odomark/core';
+import { DAY_MS, RECORDS_ACCESS } from '@odomark/core';
 import type { TestServer } from '../../support';
 import { share } from '../support';
 import type { Device, World } from './world';
 import { attend, changePhotos, create, edit, remove } from './writes';
-
-const DAY_MS = 86_400_000;
 
 type Event = (world: World, device: Device, server: TestServer) => unknown;
 

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { normalizeIP } from '@fastify/rate-limit';
-import { Refusal } from '@odomark/core';
+import { MINUTE_MS, Refusal } from '@odomark/core';
 import { sql } from '../../database/sql';
 import { SignInCodeEntity } from '../../entities/signIn';
 import type { OpenCall } from '../../http/handler';
@@ -43,7 +43,7 @@ export async function mailCode(call: OpenCall, purpose: CodePurpose, email: stri
     addressDigest: digest(settings, purpose, email),
     codeDigest: digest(settings, purpose, email, code),
     tries: 0,
-    expiresAt: new Date(Date.now() + LIFETIME_MINUTES * 60_000),
+    expiresAt: new Date(Date.now() + LIFETIME_MINUTES * MINUTE_MS),
   };
   await call.db.upsert(SignInCodeEntity, stored, ['addressDigest']);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal, type Session } from '@odomark/core';
+import { DAY_MS, Refusal, type Session } from '@odomark/core';
 import { sql } from '../../database/sql';
 import { SessionEntity, type StoredSession } from '../../entities/signIn';
 import type { OpenCall } from '../../http/handler';
@@ -8,7 +8,7 @@ import type { FoundAccount } from '../account/users';
 import { issueTokens, readRefreshToken } from './tokens';
 
 // Long enough for a motorbike that is laid up all winter.
-const IDLE_LIFETIME_MS = 365 * 24 * 60 * 60_000;
+const IDLE_LIFETIME_MS = 365 * DAY_MS;
 
 async function describe({ db, services }: OpenCall, session: StoredSession): Promise<Session> {
   const user = await readProfile(db, services.settings, session.userId);

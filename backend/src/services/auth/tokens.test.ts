@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@odomark/core';
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { issueTokens, readAccessToken, readRefreshToken } from './tokens';
@@ -12,7 +13,7 @@ describe('tokens', () => {
   it('grant access for an hour', () => {
     vi.useFakeTimers();
     const { accessToken } = issueTokens(secret, session);
-    vi.advanceTimersByTime(59 * 60_000);
+    vi.advanceTimersByTime(59 * MINUTE_MS);
     expect(readAccessToken(secret, accessToken)).toEqual({ sessionId: session.id, userId: session.userId });
     vi.advanceTimersByTime(60_000);
     expect(readAccessToken(secret, accessToken)).toBeNull();

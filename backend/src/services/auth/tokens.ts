@@ -1,9 +1,9 @@
-import type { Session } from '@odomark/core';
+import { HOUR_MS, type Session } from '@odomark/core';
 import type { StoredSession } from '../../entities/signIn';
 import type { Identity } from '../../http/handler';
 import { digest, isSame, type Secret } from './secrets';
 
-const ACCESS_LIFETIME_MS = 60 * 60_000;
+const ACCESS_LIFETIME_MS = HOUR_MS;
 
 type Kind = 'access' | 'refresh';
 

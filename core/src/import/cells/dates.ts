@@ -1,5 +1,6 @@
 import { isExists } from 'date-fns/isExists';
-import { DAY_MS, EPOCH_SERIAL } from '../../export/cells';
+import { DAY_MS } from '../../calendar';
+import { EPOCH_SERIAL } from '../../export/cells';
 import { plainLetters } from './words';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';

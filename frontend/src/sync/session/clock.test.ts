@@ -1,7 +1,7 @@
+import { DAY_MS } from '@odomark/core';
 import { Clock } from './clock';
 
 const NOON = Date.parse('2024-05-01T12:00:00Z');
-const DAY_MS = 86_400_000;
 
 function clockAfterReply(leftMs, arrivedMs) {
   const now = jest.fn().mockReturnValueOnce(leftMs).mockReturnValue(arrivedMs);

@@ -1,11 +1,17 @@
-import type { MaintenanceRecord, NextService, Renewal, ServiceLimit, Urgency } from '@odomark/core';
+import {
+  DAYS_PER_MONTH,
+  type MaintenanceRecord,
+  type NextService,
+  type Renewal,
+  type ServiceLimit,
+  type Urgency,
+} from '@odomark/core';
 import type { Format } from '../../../format';
 import type { Translate } from '../../../i18n';
 import type { Tone } from '../../../theme';
 
 export const URGENCY_TONES: Record<Urgency, Tone> = { overdue: 'red', soon: 'amber', later: 'green' };
 
-const DAYS_PER_MONTH = 365.25 / 12;
 const COUNTED_IN_DAYS = 60;
 
 function timeLeft(days: number, t: Translate): string {
