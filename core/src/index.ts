@@ -15,6 +15,7 @@ export * from './reminders';
 export * from './servicing';
 export * from './sharing';
 export * from './stats';
+export { finishSteps, type Steps } from './steps';
 export * from './sync';
 export * from './track';
 export * from './units';

@@ -1,5 +1,6 @@
 import type { ProblemCode } from '../messages';
 import { LIMITS } from '../model';
+import { finishSteps, type Steps } from '../steps';
 import { cleanTrack, countPoints, type Fix, type Segment } from '../track';
 import { tallyOf } from '../track/tally';
 import { badFile, parseGpx, type GpxTrack } from './parse';
@@ -29,8 +30,7 @@ function toRoute(track: GpxTrack): GpxRoute | ProblemCode {
   return countPoints(track.stretches) > 1 && times.size < 2 ? 'gpxNoTimes' : 'gpxNoMovement';
 }
 
-/** Yields the share that is done, from 0 to 1, so that a screen can draw between slices. */
-export function* readGpxInSteps(text: string, onLeftOut?: OnTrackLeftOut): Generator<number, GpxRoute[]> {
+export function* readGpxInSteps(text: string, onLeftOut?: OnTrackLeftOut): Steps<GpxRoute[]> {
   const routes: GpxRoute[] = [];
   let firstProblem: ProblemCode | undefined;
   for (const { done, tracks } of parseGpx(text)) {
@@ -49,10 +49,7 @@ export function* readGpxInSteps(text: string, onLeftOut?: OnTrackLeftOut): Gener
 
 /** A route for each track, by the recording rules. A refusal names its cause in `problems.file`. */
 export function readGpx(text: string, onLeftOut?: OnTrackLeftOut): GpxRoute[] {
-  const steps = readGpxInSteps(text, onLeftOut);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return finishSteps(readGpxInSteps(text, onLeftOut));
 }
 
 /** The file's fixes as the receiver gave them, a list for each stretch. */

@@ -1,4 +1,5 @@
 import type { DistanceUnit } from '../model';
+import { mapInSteps, type Steps } from '../steps';
 import { currencyIn } from './cells/currencies';
 import { splitDate } from './cells/dates';
 import { readFlag } from './cells/flags';
@@ -9,7 +10,6 @@ import type { Row } from './csv/rows';
 import type { RowFault } from './messages/faults';
 import { headingWords, isBarePrice } from './sources/guessColumns';
 import type { Field, Layout, NamedCells, Table } from './sources/source';
-import { mapInSteps, type Steps } from './steps';
 
 /** What a table's headings and columns say about all of its rows. */
 interface TableFacts {

@@ -1,4 +1,5 @@
 import { LIMITS } from '../model';
+import type { Steps } from '../steps';
 import { readRows, type Row } from './csv/rows';
 import { UnreadableFile } from './messages/faults';
 import { drivvo } from './sources/drivvo';
@@ -9,7 +10,6 @@ import { odomark } from './sources/odomark';
 import type { ImportColumns, ImportField, Layout, Source } from './sources/source';
 import { spreadsheet } from './sources/spreadsheet';
 import { spritmonitor } from './sources/spritmonitor';
-import type { Steps } from './steps';
 import { readTracks, type TrackPlan } from './tracks';
 
 export type ImportFile = { format: 'csv'; layout: Layout } | { format: 'gpx'; read: TrackPlan };

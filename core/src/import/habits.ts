@@ -1,10 +1,10 @@
 import type { DecimalMark } from '../money';
+import { mapInSteps, type Steps } from '../steps';
 import { splitDate, type DateOrder } from './cells/dates';
 import { doubtfulMark, numberValue, otherMark, provenMark, splitNumber } from './cells/numbers';
 import type { Draft } from './drafts';
 import type { Answer } from './questions';
 import type { Layout } from './sources/source';
-import { mapInSteps, type Steps } from './steps';
 
 const NUMBER_FIELDS = [
   'amount',

@@ -11,6 +11,5 @@ export {
   type Layout as ImportLayout,
   type Table as ImportTable,
 } from './sources/source';
-export { finishSteps, type Steps } from './steps';
 export * from './summary';
 export { withoutKnownTracks, withoutShortTracks, type ImportTrack, type TrackPlan } from './tracks';

@@ -1,6 +1,7 @@
 import { groupInto } from '../collections';
 import { vehicleNameKey } from '../export/selection';
 import { RECORD_KINDS } from '../model';
+import { mapInSteps, stage, type Steps } from '../steps';
 import { candidateOf, type ExistingRecords } from './candidates';
 import { draftsOf, type Draft } from './drafts';
 import { countServiceCostsOnce, leaveOutExisting, leaveOutRepeatedFills } from './duplicates';
@@ -11,7 +12,6 @@ import type { RowFault } from './messages/faults';
 import { Interview, type ImportAnswers, type ImportQuestion } from './questions';
 import { RowReader } from './rowReader';
 import type { Layout } from './sources/source';
-import { mapInSteps, stage, type Steps } from './steps';
 
 interface ImportTarget {
   vehicleId: string;

@@ -1,11 +1,11 @@
 import type { EntryFields, RecordKind } from '../model';
+import { finishSteps } from '../steps';
 import { linkedWrites } from '../sync/linkedExpense';
 import type { ExistingRecords } from './candidates';
 import { readImportFile } from './file';
 import { planImport, type ImportPlan } from './plan';
 import type { ImportAnswers } from './questions';
 import type { Layout } from './sources/source';
-import { finishSteps } from './steps';
 import { summariseImport } from './summary';
 
 export const VEHICLE_ID = '00000000-0000-4000-8000-000000000001';

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { writeGpx } from '../gpx';
+import { finishSteps } from '../steps';
 import { readImportFile } from './file';
 import { fileFaultMessage } from './messages/faults';
-import { finishSteps } from './steps';
 import { withoutKnownTracks, withoutShortTracks } from './tracks';
 
 const START = Date.parse('2025-05-04T09:00:00Z');

@@ -1,8 +1,8 @@
 import { readGpxInSteps, type GpxRoute } from '../gpx';
 import type { RouteFigures } from '../model';
+import { stage, type Steps } from '../steps';
 import { isShortRoute, routeFigures } from '../track';
 import type { RowFault } from './messages/faults';
-import { stage, type Steps } from './steps';
 
 export interface ImportTrack extends GpxRoute {
   figures: RouteFigures;

@@ -1,16 +1,24 @@
-import { Refusal, daySchema, may, type EntryRows, type Page, type RecordKind } from '@odomark/core';
+import {
+  daySchema,
+  may,
+  Refusal,
+  remembering,
+  type EntryRows,
+  type Page,
+  type RecordKind,
+} from '@odomark/core';
 import type { EntityManager } from 'typeorm';
 import { selectList } from '../../database/fieldSql';
 import { sql } from '../../database/sql';
 import { requireRight, standingOn } from '../access/standingOn';
 import { pageSql, pageValues, toPage, type PageQuery } from './paging';
-import { ROW_FIELDS, statementPer } from './tables';
+import { ROW_FIELDS } from './tables';
 
-const oneSql = statementPer(
+const oneSql = remembering(
   (kind: RecordKind) => `SELECT ${selectList(ROW_FIELDS[kind])} FROM ${kind} WHERE id = $1`,
 );
 
-const listSql = statementPer((kind: RecordKind) => {
+const listSql = remembering((kind: RecordKind) => {
   const selection = `SELECT ${selectList(ROW_FIELDS[kind])} FROM ${kind} WHERE vehicle_id = $1`;
   return pageSql(selection, kind === 'documents' ? 'expiry_date' : 'date', 'id');
 });

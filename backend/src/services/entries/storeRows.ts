@@ -1,9 +1,9 @@
-import { Refusal, groupInto, type EntryKind, type Stamps } from '@odomark/core';
+import { groupInto, Refusal, remembering, type EntryKind, type Stamps } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
 import { columnsOf } from '../../database/fieldSql';
 import { sql } from '../../database/sql';
 import { advanceSql } from '../changes/counters';
-import { NUMBERED, statementPer, type NumberedKind } from './tables';
+import { NUMBERED, type NumberedKind } from './tables';
 
 /** The user or vehicle whose rows are written. Its counter must be locked. */
 interface Holder {
@@ -12,7 +12,7 @@ interface Holder {
   revised: boolean;
 }
 
-const upsertSql = statementPer((kind: NumberedKind) => {
+const upsertSql = remembering((kind: NumberedKind) => {
   const { entity, scope } = NUMBERED[kind];
   const columns = columnsOf(entity).filter(([field]) => field !== 'seq');
   const names = [...columns.map(([, { name }]) => name), 'seq'];
@@ -26,7 +26,7 @@ const upsertSql = statementPer((kind: NumberedKind) => {
     RETURNING true`;
 });
 
-const deleteSql = statementPer((kind: EntryKind) => {
+const deleteSql = remembering((kind: EntryKind) => {
   const scope = kind === 'vehicles' ? 'user' : NUMBERED[kind].scope;
   return `
     WITH counter AS (${advanceSql(scope, 'id = $1', 'cardinality($3::uuid[])', '$2')}),
@@ -35,7 +35,7 @@ const deleteSql = statementPer((kind: EntryKind) => {
     SELECT '${kind}', id, '${scope}', $1, before + place FROM counter, unnest($3) WITH ORDINALITY AS sent(id, place)`;
 });
 
-const renumberSql = statementPer(
+const renumberSql = remembering(
   (kind: NumberedKind) => `
     WITH counter AS (${advanceSql(NUMBERED[kind].scope, 'id = $1', 'cardinality($2::uuid[])', 'false')})
     UPDATE ${kind} SET seq = before + place

@@ -39,13 +39,3 @@ export const ROW_FIELDS: Record<EntryKind, FieldSql> = {
       (SELECT max(odometer_km) FROM maintenance WHERE vehicle_id = vehicles.id))`,
   },
 };
-
-/** Builds a statement once for each of a few keys. */
-export function statementPer<Key>(build: (key: Key) => string): (key: Key) => string {
-  const built = new Map<Key, string>();
-  return (key) => {
-    const statement = built.get(key) ?? build(key);
-    built.set(key, statement);
-    return statement;
-  };
-}

@@ -1,7 +1,8 @@
 import {
+  activePlan,
   PLAN_LIMITS,
   Refusal,
-  activePlan,
+  remembering,
   type EntryKind,
   type EntryRows,
   type Holdings,
@@ -16,7 +17,7 @@ import { forEachId, jsonObject } from '../../database/fieldSql';
 import { sql } from '../../database/sql';
 import { userSummarySql } from '../access/relations';
 import { STANDING_FACTS, toStanding, type StandingFacts } from '../access/standingOn';
-import { ROW_FIELDS, statementPer } from './tables';
+import { ROW_FIELDS } from './tables';
 
 interface Held {
   row?: EntryRows[EntryKind];
@@ -57,7 +58,7 @@ function heldSql(kind: EntryKind, withRow: boolean): string {
   return `SELECT '${kind}', id, ${held} FROM ${kind} WHERE id = wanted.id ${linked}`;
 }
 
-const loadSql = statementPer((kindList: string) => {
+const loadSql = remembering((kindList: string) => {
   const kinds = kindList.split(',') as EntryKind[];
   const lookups = [
     `SELECT kind, id, ${jsonObject({ deletedFrom: 'holder_id' })} FROM tombstones WHERE id = wanted.id`,

@@ -1,5 +1,6 @@
 import { Refusal } from '@odomark/core';
 import { In, Not } from 'typeorm';
+import { inTransaction } from '../../database/inTransaction';
 import { sql } from '../../database/sql';
 import { PhotoEntity, type Photo } from '../../entities/photo';
 import type { Call } from '../../http/handler';
@@ -23,8 +24,8 @@ async function claim({ db, userId }: Call, target: Target, key: string): Promise
 }
 
 function attach(outer: Call, target: Target, key: string): Promise<void> {
-  return outer.db.transaction((db) => {
-    const call = { ...outer, db };
+  return inTransaction(outer, (call) => {
+    const { db } = call;
     return changeTargetPhotos(call, target, async (keys) => {
       if (!(await db.existsBy(PhotoEntity, { key, state: 'arriving' }))) return keys;
       await requireRoom(call, target, keys.length);

@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { Refusal, type PhotoSize } from '@odomark/core';
+import { inTransaction } from '../../database/inTransaction';
 import { PhotoEntity } from '../../entities/photo';
 import type { Call } from '../../http/handler';
 import { changeTargetPhotos, requireTargetRight } from './targets';
@@ -20,8 +21,8 @@ export async function deletePhoto(call: Call, key: string): Promise<void> {
     throw new Refusal('not_found');
   }
   if (photo.state === 'discarded' || photo.state === 'removed') return;
-  await call.db.transaction((db) =>
-    changeTargetPhotos({ ...call, db }, photo, async (keys) => {
+  await inTransaction(call, (inner) =>
+    changeTargetPhotos(inner, photo, async (keys) => {
       await db.update(PhotoEntity, { key }, { state: 'discarded' });
       return keys.filter((each) => each !== key);
     }),

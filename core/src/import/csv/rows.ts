@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
+import type { Steps } from '../../steps';
 import { UnreadableFile } from '../messages/faults';
-import type { Steps } from '../steps';
 import { closeUpQuotes, mendQuirks } from './quotes';
 
 /** `line` is where the row begins in the file, counted from 1. */
