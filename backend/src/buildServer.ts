@@ -5,10 +5,9 @@ import { registerOpenApi } from './http/openApi';
 import { registerPlugins } from './http/plugins';
 import { registerEndpoints } from './http/registerEndpoints';
 import { RequestLog, requestIdOf } from './http/requestLog';
-import { accountHandlers } from './routes/accountHandlers';
+import { handlers } from './routes';
 import { photoFiles } from './routes/photos';
 import { registerStoreNotifications } from './routes/purchases';
-import { recordHandlers } from './routes/recordHandlers';
 import { webPages } from './routes/webPages';
 import type { Services } from './serverServices';
 
@@ -29,7 +28,7 @@ export async function buildServer(services: Services): Promise<FastifyInstance> 
 
   await registerPlugins(app);
   await registerOpenApi(app);
-  registerEndpoints(app, { ...accountHandlers, ...recordHandlers });
+  registerEndpoints(app, handlers);
   registerStoreNotifications(app);
   await app.register(photoFiles);
   await app.register(webPages);

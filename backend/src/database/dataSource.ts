@@ -1,8 +1,6 @@
 import { DataSource, MigrationExecutor } from 'typeorm';
-import { accountEntities } from '../entities/accountEntities';
-import { recordEntities } from '../entities/recordEntities';
-import { accountMigrations } from '../migrations/accountMigrations';
-import { recordMigrations } from '../migrations/recordMigrations';
+import { entities } from '../entities';
+import { migrations } from '../migrations';
 import type { Settings } from '../settings';
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -19,7 +17,6 @@ function connection(url: string): { type: 'postgres'; url: string } {
 
 /** Has a connection of its own, free of the limit on a query's time. Closing it releases the lock. */
 async function migrate(url: string): Promise<void> {
-  const migrations = [...accountMigrations, ...recordMigrations];
   const dataSource = await new DataSource({ ...connection(url), migrations })
     .initialize()
     .catch((cause: NodeJS.ErrnoException) => {
@@ -43,7 +40,7 @@ export async function openDatabase(
   await migrate(settings.databaseUrl);
   return new DataSource({
     ...connection(settings.databaseUrl),
-    entities: [...accountEntities, ...recordEntities],
+    entities,
     poolSize: settings.databasePoolSize,
     extra: {
       keepAlive: true,

@@ -11,14 +11,20 @@ import {
 import type { Call, Handlers } from '../http/handler';
 import { sentWrite, type SentWrite, type WriteRequest } from '../services/entries/sentWrite';
 import { writeRecords } from '../services/entries/writeRecords';
-import { accountHandlers } from './accountHandlers';
 import { driveHandlers } from './drives';
+import { photoHandlers } from './photos';
+import { profileHandlers } from './profile';
 import { vehicleHandlers } from './vehicles';
 
 type Step = Refusal | SentWrite<RecordKind> | (() => Promise<unknown>);
 type AnyHandler = (request: unknown, call: Call) => Promise<unknown>;
 
-const SINGLE_WRITES: Handlers = { ...accountHandlers, ...vehicleHandlers, ...driveHandlers };
+const SINGLE_WRITES: Handlers = {
+  ...profileHandlers,
+  ...photoHandlers,
+  ...vehicleHandlers,
+  ...driveHandlers,
+};
 
 /** A refusal is one write's answer. A failure on our side fails the batch, which is safe to send again. */
 function asAnswer(error: unknown): Refusal {

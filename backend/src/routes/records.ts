@@ -7,7 +7,7 @@ const expenses = entryWrites('expenses', writeRecord);
 const maintenance = entryWrites('maintenance', writeRecord);
 const documents = entryWrites('documents', writeRecord);
 
-export const vehicleRecordHandlers = {
+export const recordHandlers = {
   putExpense: expenses.put,
   editExpense: expenses.edit,
   deleteExpense: expenses.remove,
