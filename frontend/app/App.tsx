@@ -7,6 +7,8 @@ import { useEffect, type ReactElement } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { OverlayHost } from '../src/components/ui';
 import { useSession } from '../src/store/session';
+// It removes the pictures of routes at sign-out, also where no screen has used it since launch.
+import '../src/store/snapshots';
 import { useTheme, type Theme } from '../src/theme';
 import { UnreadableScreen } from './auth/UnreadableScreen';
 import { Lifecycle } from './Lifecycle';

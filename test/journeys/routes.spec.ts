@@ -156,3 +156,33 @@ test('the map zooms, pans and comes back', async ({ user, openPhone }) => {
   await tap(page, 'Recentre the map');
   await expect.poll(line).toBe(framed);
 });
+
+test('signing out removes the pictures of routes, though Routes was never opened', async ({
+  user,
+  openPhone,
+}) => {
+  await seedVehicle(user);
+  const { page } = await openPhone(user);
+  const onFiles = (method, ...values) =>
+    page.evaluate(
+      async (call) => {
+        const resultOf = (request) =>
+          new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const database = await resultOf(indexedDB.open('odomark-files'));
+        return resultOf(
+          database
+            .transaction('files', 'readwrite')
+            .objectStore('files')
+            [call.method](...call.values),
+        );
+      },
+      { method, values },
+    );
+  await onFiles('put', 'a map', 'snapshots/earlier.light.jpg');
+  expect(await onFiles('count')).toBe(1);
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tap(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(() => onFiles('count')).toBe(0);
+});
