@@ -12,12 +12,18 @@ export const real: Column = { type: 'double precision' };
 export const money: Column = { type: 'numeric' };
 export const day: Column = { type: 'date' };
 export const json: Column = { type: 'jsonb' };
-export const counter: Column = { type: 'bigint' };
+const counter: Column = { type: 'bigint' };
+/** Read as a `Date`, for rows that are not served as they are. */
+export const timestamp: Column = { type: 'timestamptz' };
 /** ISO 8601 text, as in the API. */
 export const instant: Column = {
   type: 'timestamptz',
   transformer: { to: (value: unknown) => value, from: (value: Date | null) => value?.toISOString() ?? null },
 };
+
+export function primary(column: Column): Column {
+  return { ...column, primary: true };
+}
 
 export function optional(column: Column): Column {
   return { ...column, nullable: true };

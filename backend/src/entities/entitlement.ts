@@ -1,5 +1,5 @@
 import type { StorePlatform } from '@odomark/core';
-import { EntitySchema } from 'typeorm';
+import { flag, optional, primary, table, text, timestamp, uuid } from './columns';
 
 export interface Entitlement {
   platform: StorePlatform | 'operator';
@@ -15,15 +15,12 @@ export interface Entitlement {
   checkedAt: Date;
 }
 
-export const EntitlementEntity = new EntitySchema<Entitlement>({
-  name: 'entitlements',
-  columns: {
-    platform: { type: 'text', primary: true },
-    originalTransactionId: { name: 'original_transaction_id', type: 'text', primary: true },
-    userId: { name: 'user_id', type: 'uuid' },
-    productId: { name: 'product_id', type: 'text' },
-    expiresAt: { name: 'expires_at', type: 'timestamptz', nullable: true },
-    replaced: { type: 'boolean' },
-    checkedAt: { name: 'checked_at', type: 'timestamptz' },
-  },
+export const EntitlementEntity = table<Entitlement>('entitlements', {
+  platform: primary(text),
+  originalTransactionId: primary(text),
+  userId: uuid,
+  productId: text,
+  expiresAt: optional(timestamp),
+  replaced: flag,
+  checkedAt: timestamp,
 });

@@ -1,5 +1,5 @@
 import type { PhotoTarget } from '@odomark/core';
-import { EntitySchema } from 'typeorm';
+import { key, table, text, timestamp, uuid } from './columns';
 
 export interface Photo {
   key: string;
@@ -15,14 +15,11 @@ export interface Photo {
   changedAt: Date;
 }
 
-export const PhotoEntity = new EntitySchema<Photo>({
-  name: 'photos',
-  columns: {
-    key: { type: 'uuid', primary: true },
-    ownerId: { name: 'owner_id', type: 'uuid' },
-    targetKind: { name: 'target_kind', type: 'text' },
-    targetId: { name: 'target_id', type: 'uuid' },
-    state: { type: 'text' },
-    changedAt: { name: 'changed_at', type: 'timestamptz', updateDate: true },
-  },
+export const PhotoEntity = table<Photo>('photos', {
+  key,
+  ownerId: uuid,
+  targetKind: text,
+  targetId: uuid,
+  state: text,
+  changedAt: { ...timestamp, updateDate: true },
 });

@@ -1,8 +1,5 @@
 import type { SocialProvider } from '@odomark/core';
-import { EntitySchema } from 'typeorm';
-
-const userId = { name: 'user_id', type: 'uuid' } as const;
-const expiresAt = { name: 'expires_at', type: 'timestamptz' } as const;
+import { integer, key, optional, primary, table, text, timestamp, uuid } from './columns';
 
 export interface StoredSession {
   id: string;
@@ -12,9 +9,11 @@ export interface StoredSession {
   expiresAt: Date;
 }
 
-export const SessionEntity = new EntitySchema<StoredSession>({
-  name: 'sessions',
-  columns: { id: { type: 'uuid', primary: true }, userId, generation: { type: 'integer' }, expiresAt },
+export const SessionEntity = table<StoredSession>('sessions', {
+  id: key,
+  userId: uuid,
+  generation: integer,
+  expiresAt: timestamp,
 });
 
 interface SignInCode {
@@ -24,19 +23,17 @@ interface SignInCode {
   expiresAt: Date;
 }
 
-export const SignInCodeEntity = new EntitySchema<SignInCode>({
-  name: 'sign_in_codes',
-  columns: {
-    addressDigest: { name: 'address_digest', type: 'text', primary: true },
-    codeDigest: { name: 'code_digest', type: 'text' },
-    tries: { type: 'integer' },
-    expiresAt,
-  },
+export const SignInCodeEntity = table<SignInCode>('sign_in_codes', {
+  addressDigest: primary(text),
+  codeDigest: text,
+  tries: integer,
+  expiresAt: timestamp,
 });
 
-export const AllowanceEntity = new EntitySchema<{ key: string; used: number; expiresAt: Date }>({
-  name: 'allowances',
-  columns: { key: { type: 'text', primary: true }, used: { type: 'integer' }, expiresAt },
+export const AllowanceEntity = table<{ key: string; used: number; expiresAt: Date }>('allowances', {
+  key: primary(text),
+  used: integer,
+  expiresAt: timestamp,
 });
 
 interface SocialIdentity {
@@ -47,12 +44,9 @@ interface SocialIdentity {
   sealedToken: string | null;
 }
 
-export const SocialIdentityEntity = new EntitySchema<SocialIdentity>({
-  name: 'social_identities',
-  columns: {
-    provider: { type: 'text', primary: true },
-    subject: { type: 'text', primary: true },
-    userId,
-    sealedToken: { name: 'sealed_token', type: 'text', nullable: true },
-  },
+export const SocialIdentityEntity = table<SocialIdentity>('social_identities', {
+  provider: primary(text),
+  subject: primary(text),
+  userId: uuid,
+  sealedToken: optional(text),
 });

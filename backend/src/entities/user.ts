@@ -1,5 +1,5 @@
 import type { Plan, ProfileFields, Stamps } from '@odomark/core';
-import { EntitySchema } from 'typeorm';
+import { json, key, optional, table, text, timestamp, uuid } from './columns';
 
 export interface User extends ProfileFields {
   id: string;
@@ -15,25 +15,22 @@ export interface User extends ProfileFields {
   deletedAt: Date | null;
 }
 
-export const UserEntity = new EntitySchema<User>({
-  name: 'users',
-  columns: {
-    id: { type: 'uuid', primary: true },
-    email: { type: 'text', nullable: true },
-    username: { type: 'text', nullable: true },
-    avatarKey: { name: 'avatar_key', type: 'uuid', nullable: true },
-    units: { type: 'text' },
-    distanceUnit: { name: 'distance_unit', type: 'text' },
-    volumeUnit: { name: 'volume_unit', type: 'text' },
-    economyUnit: { name: 'economy_unit', type: 'text' },
-    energyEconomyUnit: { name: 'energy_economy_unit', type: 'text' },
-    defaultVisibility: { name: 'default_visibility', type: 'text' },
-    language: { type: 'text', nullable: true },
-    plan: { type: 'text' },
-    planExpiresAt: { name: 'plan_expires_at', type: 'timestamptz', nullable: true },
-    stamps: { type: 'jsonb' },
-    createdAt: { name: 'created_at', type: 'timestamptz' },
-    updatedAt: { name: 'updated_at', type: 'timestamptz' },
-    deletedAt: { name: 'deleted_at', type: 'timestamptz', nullable: true, deleteDate: true },
-  },
+export const UserEntity = table<User>('users', {
+  id: key,
+  email: optional(text),
+  username: optional(text),
+  avatarKey: optional(uuid),
+  units: text,
+  distanceUnit: text,
+  volumeUnit: text,
+  economyUnit: text,
+  energyEconomyUnit: text,
+  defaultVisibility: text,
+  language: optional(text),
+  plan: text,
+  planExpiresAt: optional(timestamp),
+  stamps: json,
+  createdAt: timestamp,
+  updatedAt: timestamp,
+  deletedAt: { ...optional(timestamp), deleteDate: true },
 });
