@@ -9,7 +9,7 @@ const CRAWL_MPS = 1.5;
 const ACCELERATION = 1.4;
 const CORNERING = 2.6;
 
-export interface Moment extends Spot {
+interface Moment extends Spot {
   speedMps: number;
 }
 

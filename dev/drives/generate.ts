@@ -25,7 +25,7 @@ interface Outing {
   kind?: DriveKind;
 }
 
-export interface DriveOptions extends Outing {
+interface DriveOptions extends Outing {
   to?: Position;
   lengthM?: number;
   /** Ends the drive after exactly this many fixes. */

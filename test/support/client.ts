@@ -16,13 +16,13 @@ type Arguments<Name extends EndpointName> = keyof EndpointInput<Name> extends ne
   ? [input?: object, headers?: HeaderValues]
   : [input: EndpointInput<Name>, headers?: HeaderValues];
 
-export interface Input {
+interface Input {
   params?: Record<string, unknown>;
   query?: Record<string, unknown>;
   body?: unknown;
 }
 
-export interface Answer<Name extends EndpointName> {
+interface Answer<Name extends EndpointName> {
   status: number;
   headers: Headers;
   body: (EndpointReply<Name> extends void ? unknown : EndpointReply<Name>) & ErrorBody;

@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream';
 
 const POSTGRES_PORT = 5432;
 
-export interface Relay {
+interface Relay {
   /** The target's address, by way of the relay. */
   url: string;
   /** Drops every connection and refuses new ones. */

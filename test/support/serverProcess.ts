@@ -17,7 +17,7 @@ const NODE_FLAGS = DEPLOYED.node_args.split(' ').filter((flag) => !flag.startsWi
 
 const run = promisify(execFile);
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   /** Every line that it has printed. */
   output: string[];

@@ -36,7 +36,7 @@ const HOLDERS = {
 } satisfies Record<string, Holds>;
 
 export type Action = keyof typeof HOLDERS;
-export type Verdict = 'allowed' | 'not_found' | 'forbidden' | 'vehicle_read_only';
+type Verdict = 'allowed' | 'not_found' | 'forbidden' | 'vehicle_read_only';
 
 const STOPPED_BY_LAPSE: readonly Action[] = ['edit', 'invite', 'recordRoute', 'writeRecords'];
 

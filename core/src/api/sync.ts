@@ -31,7 +31,7 @@ export const accountSchema = z.object({
 });
 
 /** A null row is a deletion. */
-export const changeSchema = z.discriminatedUnion('kind', [
+const changeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('account'), id: idSchema, row: accountSchema }),
   z.object({ kind: z.literal('routes'), id: idSchema, row: routeSchema.nullable() }),
   z.object({ kind: z.literal('expenses'), id: idSchema, row: expenseSchema.nullable() }),
@@ -47,7 +47,7 @@ export const changesSchema = z.object({
   reset: z.boolean(),
 });
 
-export const writeSchema = z.object({
+const writeSchema = z.object({
   method: z.enum(['PUT', 'PATCH', 'DELETE']),
   /** As in `endpoints`, without the `/api` prefix. */
   path: z.string().max(200),

@@ -11,7 +11,7 @@ export interface GpxRoute {
 }
 
 /** Hears of each track that cannot become a route, in a file where others may. */
-export type OnTrackLeftOut = (name: string | null, problem: ProblemCode) => void;
+type OnTrackLeftOut = (name: string | null, problem: ProblemCode) => void;
 
 /** The track's timed fixes, with its stretches in the order in which they were driven. */
 function timedStretches(track: GpxTrack): Fix[][] {

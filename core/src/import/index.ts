@@ -1,9 +1,8 @@
-export type { ExistingRecords } from './candidates';
 export type { ImportEntry } from './entries';
 export * from './file';
 export { fileFaultMessage, rowFaultMessage } from './messages/faults';
 export * from './plan';
-export { IMPORT_CHOICES, type ImportAnswers, type ImportQuestion, type QuestionName } from './questions';
+export { IMPORT_CHOICES, type ImportAnswers, type ImportQuestion } from './questions';
 export {
   IMPORT_FIELDS,
   type ImportColumns,

@@ -42,8 +42,7 @@ export function schemaProblems(issues: readonly z.core.$ZodIssue[]): Problems {
   return problems;
 }
 
-export type Checked<Fields> =
-  { fields: Fields; problems?: undefined } | { fields?: undefined; problems: Problems };
+type Checked<Fields> = { fields: Fields; problems?: undefined } | { fields?: undefined; problems: Problems };
 
 /** Every rule for a whole entry. Forms, imports and servers all ask here. */
 export function checkEntry<Kind extends EntryKind>(

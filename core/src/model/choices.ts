@@ -28,12 +28,10 @@ export const REPORT_REASONS = ['offensive', 'privacy', 'dangerous', 'spam', 'oth
 
 export type Visibility = (typeof VISIBILITIES)[number];
 export type VehicleKind = (typeof VEHICLE_KINDS)[number];
-export type FuelType = (typeof FUEL_TYPES)[number];
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 export type QuantityUnit = (typeof QUANTITY_UNITS)[number];
 export type MaintenanceType = (typeof MAINTENANCE_TYPES)[number];
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
-export type RecordsAccess = (typeof RECORDS_ACCESS)[number];
 export type Plan = (typeof PLANS)[number];
 export type Language = (typeof LANGUAGES)[number];
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];

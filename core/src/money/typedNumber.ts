@@ -2,7 +2,7 @@ import type { ProblemCode } from '../messages/codes';
 
 export type DecimalMark = '.' | ',';
 
-export interface TypedNumberHints {
+interface TypedNumberHints {
   /** The mark of the user's locale. Either mark is accepted; this one settles `1,234`. */
   decimalMark: DecimalMark;
   /** How many decimals the field usually holds. */
@@ -10,7 +10,7 @@ export interface TypedNumberHints {
 }
 
 /** `value` is plain decimal text, or null where nothing was typed. */
-export type TypedNumber =
+type TypedNumber =
   { value: string | null; problem?: undefined } | { value?: undefined; problem: ProblemCode };
 
 const SPACING = /[\s'’]/g;

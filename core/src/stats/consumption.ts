@@ -13,7 +13,7 @@ export interface ConsumptionInterval<Entry extends Fill = Fill> {
   quantity: number;
 }
 
-export interface ConsumptionSeries<Entry extends Fill = Fill> {
+interface ConsumptionSeries<Entry extends Fill = Fill> {
   unit: QuantityUnit;
   /** Oldest first. */
   intervals: ConsumptionInterval<Entry>[];

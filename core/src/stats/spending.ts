@@ -9,7 +9,7 @@ type Reading = Pick<ExpenseFields, 'date' | 'odometerKm'>;
 type Cost = Reading & Pick<ExpenseFields, 'category' | 'amount' | 'currency'>;
 
 /** Services lend their readings only. Their cost counts through the linked expense, and so counts once. */
-export interface CostRecords {
+interface CostRecords {
   expenses: readonly Cost[];
   maintenance: readonly Reading[];
 }

@@ -1,6 +1,6 @@
 export { applyWrite } from './applyWrite';
 export * from './decideWrite';
-export type { EntryChange, EntryWrite, RowLookup } from './entryWrite';
+export type { EntryWrite, RowLookup } from './entryWrite';
 export { changedFields } from './fieldGroups';
 export { firstStamps, mergeFields, stampFields, stampOf, type Stamp, type Stamps } from './merge';
 export * from './paths';

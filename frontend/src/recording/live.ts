@@ -2,7 +2,7 @@ import type { DriveView } from './state';
 
 const LOST_AFTER_MS = 10_000;
 
-export type Signal = 'searching' | 'good' | 'weak' | 'lost';
+type Signal = 'searching' | 'good' | 'weak' | 'lost';
 
 export function signalAt({ reading }: DriveView, now: number): Signal {
   if (!reading) return 'searching';

@@ -31,7 +31,7 @@ export interface Shared<Data> {
   reload(): Promise<unknown>;
 }
 
-export interface SharedRoutes extends Shared<SharedRoute[]> {
+interface SharedRoutes extends Shared<SharedRoute[]> {
   loadingMore: boolean;
   loadMore(): void;
 }

@@ -14,7 +14,7 @@ export const FAULTS = [
   '500',
   '503',
 ] as const;
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 const NEVER_ARRIVES: Partial<Record<Fault, RefusalCode>> = {
   lostRequest: 'no_answer',

@@ -11,7 +11,7 @@ const LISTS = {
 } as const;
 
 /** Rows by kind and id. */
-export type Entries = Record<EntryKind, Record<string, Record<string, unknown>>>;
+type Entries = Record<EntryKind, Record<string, Record<string, unknown>>>;
 
 function byId(rows) {
   return Object.fromEntries(rows.map((row) => [row.id, row]));

@@ -4,7 +4,7 @@ import { sql } from '../../database/sql';
 import { BLOCKED_IDS, relationSql, userSummarySql } from '../access/relations';
 import { lockCounters } from '../changes/counters';
 
-export interface Person {
+interface Person {
   user: UserSummary;
   relation: Relation;
 }

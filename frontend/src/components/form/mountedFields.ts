@@ -1,7 +1,7 @@
 import type { RefObject } from 'react';
 import type { TextInput, View } from 'react-native';
 
-export interface MountedField {
+interface MountedField {
   name: string;
   frame: RefObject<View | null>;
   input: RefObject<TextInput | null>;

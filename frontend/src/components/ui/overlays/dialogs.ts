@@ -23,7 +23,7 @@ type Question =
   | ({ kind: 'options' } & OptionRequest<OptionValue>)
   | { kind: 'upgrade'; limit: LimitCode };
 
-export interface Dialog {
+interface Dialog {
   id: number;
   question: Question;
   visible: boolean;
