@@ -1,4 +1,4 @@
-import { LIMITS, PLAN_LIMITS, Refusal, type Action, type PhotoTarget } from '@odomark/core';
+import { mostPhotos, tooManyPhotos, type Action, type PhotoTarget } from '@odomark/core';
 import { found, planOf, rowOf } from './lookups';
 import { requireRight, requireUserRight } from './standings';
 import type { Call } from './state';
@@ -33,10 +33,8 @@ export function addPhoto(call: Call, target: PhotoTarget, key: string, file: Blo
   if (target.kind !== 'avatar') requireRight(call, 'edit', target.kind, target.id);
   if (state.photos.has(key)) return;
   changeKeys(call, target, (keys) => {
-    if (target.kind === 'routes' && keys.length >= PLAN_LIMITS[planOf(state, userId)].photosPerRoute)
-      throw new Refusal('photo_limit');
-    if (target.kind === 'vehicles' && keys.length >= LIMITS.photosPerVehicle)
-      throw new Refusal('vehicle_photos_full');
+    if (target.kind !== 'avatar' && keys.length >= mostPhotos(target.kind, planOf(state, userId)))
+      throw tooManyPhotos(target.kind);
     return [...keys, key];
   });
   state.photos.set(key, { target, ownerId: userId, file });

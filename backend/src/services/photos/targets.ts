@@ -1,4 +1,4 @@
-import { LIMITS, PLAN_LIMITS, Refusal, requirePermission, type Action, type Relation } from '@odomark/core';
+import { mostPhotos, requirePermission, tooManyPhotos, type Action, type Relation } from '@odomark/core';
 import { sql } from '../../database/sql';
 import type { Photo } from '../../entities/photo';
 import { UserEntity } from '../../entities/user';
@@ -28,10 +28,9 @@ export async function requireTargetRight(
 }
 
 export async function requireRoom(call: Call, { targetKind }: Target, held: number): Promise<void> {
-  if (targetKind === 'vehicles' && held >= LIMITS.photosPerVehicle) throw new Refusal('vehicle_photos_full');
-  if (targetKind !== 'routes') return;
+  if (targetKind === 'avatar') return;
   const { plan } = await readProfile(call.db, call.services.settings, call.userId);
-  if (held >= PLAN_LIMITS[plan].photosPerRoute) throw new Refusal('photo_limit');
+  if (held >= mostPhotos(targetKind, plan)) throw tooManyPhotos(targetKind);
 }
 
 /** Locks the target for the rest of the transaction and rewrites its photos. Of an avatar's, the last is kept. */

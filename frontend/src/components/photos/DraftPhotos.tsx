@@ -1,4 +1,4 @@
-import { LIMITS, PLAN_LIMITS } from '@odomark/core';
+import { mostPhotos } from '@odomark/core';
 import type { ReactElement } from 'react';
 import { usePlan } from '../../store/account';
 import type { Photo } from '../../store/photos';
@@ -18,8 +18,7 @@ function draft(uri: string): Photo {
 
 /** The photos chosen for a route or vehicle that is not saved yet. */
 export function DraftPhotos({ kind, uris, onChange }: DraftPhotosProps): ReactElement {
-  const plan = usePlan();
-  const most = kind === 'routes' ? PLAN_LIMITS[plan].photosPerRoute : LIMITS.photosPerVehicle;
+  const most = mostPhotos(kind, usePlan());
   return (
     <PhotoStrip
       photos={uris.map(draft)}

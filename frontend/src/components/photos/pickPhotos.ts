@@ -1,4 +1,4 @@
-import { Refusal } from '@odomark/core';
+import { tooManyPhotos } from '@odomark/core';
 import type { PhotoSource } from '../../device/photos';
 import { services } from '../../device/services';
 import { t } from '../../i18n';
@@ -28,6 +28,6 @@ export async function pickPhotos(most: number): Promise<string[]> {
 
 /** Refuses before the picker opens, so that nobody takes a photo that cannot be kept. */
 export async function pickPhotosWithin(room: number, kind: 'routes' | 'vehicles'): Promise<string[]> {
-  if (room <= 0) throw new Refusal(kind === 'routes' ? 'photo_limit' : 'vehicle_photos_full');
+  if (room <= 0) throw tooManyPhotos(kind);
   return pickPhotos(room);
 }

@@ -1,4 +1,4 @@
-import { LIMITS, PLAN_LIMITS, Refusal, type PhotoTarget } from '@odomark/core';
+import { mostPhotos, Refusal, tooManyPhotos, type PhotoTarget } from '@odomark/core';
 import type { Engine } from '../engine';
 import type { QueueItem } from '../queue/item';
 import type { View } from '../view/view';
@@ -7,8 +7,7 @@ import { requireOnVehicle } from './rules';
 /** How many more photos fit. A new avatar replaces the old one. */
 export function photoRoom(view: View, target: PhotoTarget): number {
   if (target.kind === 'avatar') return 1;
-  const most =
-    target.kind === 'routes' ? PLAN_LIMITS[view.state.plan].photosPerRoute : LIMITS.photosPerVehicle;
+  const most = mostPhotos(target.kind, view.state.plan);
   return Math.max(0, most - (view.row(target.kind, target.id)?.photoKeys.length ?? 0));
 }
 
@@ -36,7 +35,7 @@ async function requireRoom(view: View, target: PhotoTarget, count: number): Prom
     if (!view.row('routes', target.id)) throw new Refusal('not_found');
   }
   if (count > photoRoom(view, target)) {
-    throw new Refusal(target.kind === 'vehicles' ? 'vehicle_photos_full' : 'photo_limit');
+    throw tooManyPhotos(target.kind);
   }
 }
 
