@@ -3,6 +3,7 @@ import { UsernamePrompt } from '../../src/components/profile/UsernamePrompt';
 import { FoundUsers } from '../../src/components/social/FoundUsers';
 import { FriendLists } from '../../src/components/social/FriendLists';
 import { Screen, SearchBox } from '../../src/components/ui';
+import { useSettled } from '../../src/hooks/useSettled';
 import { useT } from '../../src/i18n';
 import { syncNow } from '../../src/store/online';
 
@@ -11,13 +12,9 @@ const TYPING_PAUSE_MS = 250;
 export function FriendsScreen(): ReactElement {
   const t = useT();
   const [typed, setTyped] = useState('');
-  const [search, setSearch] = useState('');
+  const search = useSettled(typed, typed ? TYPING_PAUSE_MS : 0).trim();
 
   useEffect(() => void syncNow(), []);
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(typed.trim()), typed ? TYPING_PAUSE_MS : 0);
-    return () => clearTimeout(timer);
-  }, [typed]);
 
   return (
     <Screen back title={t('social.friends')}>

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { Reminder } from '../device/reminders';
 import { services } from '../device/services';
 import { t } from '../i18n';
@@ -18,11 +19,9 @@ async function bringInLine(wanted: readonly Reminder[]): Promise<void> {
   for (const reminder of missing) await reminders.schedule(reminder);
 }
 
-let lastRun = Promise.resolve();
+const lock = new Mutex();
 
 /** Makes the system hold exactly these reminders. Runs take turns, so the last call has the last word. */
 export function reconcile(wanted: readonly Reminder[]): Promise<void> {
-  const run = (): Promise<void> => bringInLine(wanted);
-  lastRun = lastRun.then(run, run);
-  return lastRun;
+  return lock.runExclusive(() => bringInLine(wanted));
 }

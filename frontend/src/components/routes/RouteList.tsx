@@ -1,14 +1,14 @@
 import type { Route } from '@odomark/core';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStretch } from '../../hooks/useStretch';
 import { useT } from '../../i18n';
 import { useLoaded, useRoutes } from '../../store/entries';
 import { syncNow } from '../../store/online';
 import { space } from '../../theme';
-import { EmptyState, ScreenScroll, SkeletonList } from '../ui';
+import { EmptyState, ScreenScroll, SkeletonList, useAction } from '../ui';
 import { RouteCard } from './RouteCard';
 import { NO_FILTER } from './routeFilter';
 import { RouteFilters, type RouteFilterProps } from './RouteFilters';
@@ -29,14 +29,9 @@ export function RouteList({ shown, filter, onFilter }: RouteListProps): ReactEle
   const navigation = useNavigation();
   const isLoaded = useLoaded('routes');
   const hasRoutes = useRoutes().length > 0;
-  const [refreshing, setRefreshing] = useState(false);
+  const refresh = useAction(syncNow);
   const { count, growingFrom } = useStretch();
   const given = useMemo(() => shown.slice(0, count), [shown, count]);
-
-  function refresh(): void {
-    setRefreshing(true);
-    void syncNow().then(() => setRefreshing(false));
-  }
 
   if (!hasRoutes) {
     const record = (): void => navigation.navigate('Tabs', { screen: 'Record' });
@@ -66,8 +61,8 @@ export function RouteList({ shown, filter, onFilter }: RouteListProps): ReactEle
         keyExtractor={keyOf}
         contentContainerStyle={styles.list}
         maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
-        refreshing={refreshing}
-        onRefresh={refresh}
+        refreshing={refresh.busy}
+        onRefresh={refresh.run}
         ListHeaderComponent={<RouteFilters filter={filter} onFilter={onFilter} />}
         ListEmptyComponent={
           <EmptyState

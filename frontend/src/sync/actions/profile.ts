@@ -1,8 +1,7 @@
 import {
-  Refusal,
   changedFields,
+  parseInput,
   profileFieldsSchema,
-  schemaProblems,
   type EndpointInput,
   type ProfileFields,
 } from '@odomark/core';
@@ -21,10 +20,8 @@ export function editProfile(
   const { view, queue, clock } = engine;
 
   async function enqueue(): Promise<QueueItem | undefined> {
-    const { data, error } = editsSchema.safeParse(fields, { reportInput: true });
-    if (error) throw new Refusal('invalid', schemaProblems(error.issues));
     const { profile } = view.state;
-    const body = changedFields(profile, data);
+    const body = changedFields(profile, parseInput(editsSchema, fields));
     const draft: Draft = {
       method: 'PATCH',
       kind: 'profile',

@@ -1,8 +1,9 @@
 import type { Vehicle } from '@odomark/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch, type Control, type FieldPath } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../format';
+import { useSettled } from '../../../hooks/useSettled';
 import { useT } from '../../../i18n';
 import { DateField, FieldRow, NumberField } from '../../form';
 import { formNumbers } from '../formNumbers';
@@ -39,12 +40,7 @@ export function ReadingFields<Values extends ReadingValues>({
   const odometerName = 'odometerKm' as FieldPath<Values>;
   const dateName = 'date' as FieldPath<Values>;
   const [typed, date] = useWatch({ control, name: [odometerName, dateName] });
-  const [settled, setSettled] = useState<string>(typed);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const settled = useSettled<string>(typed, TYPING_PAUSE_MS);
 
   return (
     <View style={styles.reading}>
