@@ -29,7 +29,7 @@ test('each validation rule is named beside its field, and nothing typed is lost'
     ['Total', '-4', 'above 0 and below 1,000,000'],
     ['Total', '1000000', 'above 0 and below 1,000,000'],
     ['Total', '12.3456', 'Too many decimals'],
-    ['Total', 'forty', 'Enter a number.'],
+    ['Total', 'forty', 'Enter a number, with no letters or symbols.'],
     ['Quantity', '0', 'quantity above 0'],
     ['Odometer', '-1', 'between 0 and'],
     ['Date', '2099-01-01', 'cannot be in the future'],
@@ -57,6 +57,8 @@ test('a lower reading warns and still saves, a back-dated one does not, and a ty
   const warning = page.getByText('Lower than the previous reading (5,200 km on 11 Jan 2025)');
 
   await button(page, 'Fill up: Golf').click();
+  await fillIn(page, { Odometer: 57_000, Date: '2025-01-20' });
+  await expect(page.getByText('Far above the previous reading (5,200 km on 11 Jan 2025)')).toBeVisible();
   await fillIn(page, { Odometer: 5100, Total: 40 });
   await expect(warning).toBeVisible();
   await fillIn(page, { Date: '2025-01-10' });
@@ -87,7 +89,7 @@ test('a month adds up decimal commas, and keeps each currency apart', async ({ u
   await button(page, 'Add expense').click();
   await choice(page, 'Parking').click();
   await button(page, 'Currency, EUR').click();
-  await choice(page, 'JPY').click();
+  await choice(page, 'JPY Japanese yen · ¥').click();
   await fillIn(page, { Date: '2025-03-03', Amount: '5,000' });
   await saveForm(page);
 

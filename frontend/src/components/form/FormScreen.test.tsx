@@ -73,7 +73,7 @@ test('text that is no number stops the submit', async () => {
   await openForm(onSubmit);
   await type('Odometer', '12x');
   await press('Save');
-  expect(screen.getByRole('alert')).toHaveTextContent('Enter a number.');
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a number, with no letters or symbols.');
   expect(onSubmit).not.toHaveBeenCalled();
 });
 
