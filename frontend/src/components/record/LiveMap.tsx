@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { services } from '../../device/services';
 import { useT } from '../../i18n';
 import { signalAt, type DriveView } from '../../recording';
@@ -15,6 +15,8 @@ interface LiveMapProps {
 const NO_SEGMENTS: DriveView['segments'] = [];
 const STATUS_TONES = { ready: 'green', recording: 'red', paused: 'amber', stopped: 'amber' } as const;
 const SIGNAL_TONES = { searching: 'neutral', good: 'green', weak: 'amber', lost: 'red' } as const;
+/** On a lower phone, the hint would cover the position on the map. */
+const LEAST_HEIGHT_FOR_HINT = 660;
 
 export function LiveMap({ drive, now }: LiveMapProps): ReactElement {
   const t = useT();
@@ -22,6 +24,7 @@ export function LiveMap({ drive, now }: LiveMapProps): ReactElement {
   // A map behind another tab would go on using the GPS and drawing.
   const isFocused = useIsFocused();
   const { RouteMap } = services().map;
+  const hasRoom = useWindowDimensions().height >= LEAST_HEIGHT_FOR_HINT;
   const status = drive?.status ?? 'ready';
   const signal = drive?.status === 'recording' && signalAt(drive, now);
   return (
@@ -38,7 +41,7 @@ export function LiveMap({ drive, now }: LiveMapProps): ReactElement {
         <Pill label={t(`record.status.${status}`)} tone={STATUS_TONES[status]} />
         {signal && <Pill icon="cellular" label={t(`record.signal.${signal}`)} tone={SIGNAL_TONES[signal]} />}
       </View>
-      {!drive && (
+      {!drive && hasRoom && (
         <View style={styles.hint}>
           <Text variant="caption" color="muted" center>
             {t('record.readyHint')}
