@@ -19,7 +19,7 @@ export function FieldFrame({ label, hint, error, optional, ref, children }: Fiel
       {label ? (
         <Text variant="label">
           {label}
-          {optional && <Text variant="caption" color="muted">{` · ${t('common.optional')}`}</Text>}
+          {optional && <Text nested variant="caption" color="muted">{` · ${t('common.optional')}`}</Text>}
         </Text>
       ) : null}
       {children}

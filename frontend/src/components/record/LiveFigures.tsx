@@ -56,7 +56,7 @@ function LiveTile({ label, value, unit, tone, huge }: LiveTileProps): ReactEleme
         </Text>
         <Text variant={huge ? 'figureHuge' : 'figureLarge'} numberOfLines={1} adjustsFontSizeToFit>
           {value}
-          {unit ? <Text variant={huge ? 'heading' : 'label'} color="muted">{` ${unit}`}</Text> : null}
+          {unit ? <Text nested variant={huge ? 'heading' : 'label'} color="muted">{` ${unit}`}</Text> : null}
         </Text>
       </View>
     </Card>

@@ -33,7 +33,7 @@ export function FigureTile({
         </View>
         <Text variant="figure">
           {value}
-          {unit ? <Text variant="caption" color="muted">{` ${unit}`}</Text> : null}
+          {unit ? <Text nested variant="caption" color="muted">{` ${unit}`}</Text> : null}
         </Text>
         {note ? (
           <Text variant="caption" color="muted">

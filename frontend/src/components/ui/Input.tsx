@@ -68,6 +68,8 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: 0,
     paddingVertical: space.md,
     color: colors.ink,
+    // iOS reuses fields, and one with no spacing of its own keeps that of the sign-in code.
+    letterSpacing: 0,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -78,7 +78,7 @@ export function VehicleCard({ vehicle, alerts, narrow }: VehicleCardProps): Reac
             </View>
             <Text variant="figure">
               {odometer.value}
-              <Text variant="caption" color="muted">{` ${odometer.unit}`}</Text>
+              <Text nested variant="caption" color="muted">{` ${odometer.unit}`}</Text>
             </Text>
           </View>
         </View>
