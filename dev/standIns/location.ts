@@ -68,6 +68,8 @@ export const browserLocation: LocationService = {
     };
   },
 
+  catchUp: async () => undefined,
+
   async stop() {
     stopReceiving?.();
     stopReceiving = undefined;

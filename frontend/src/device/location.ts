@@ -15,5 +15,7 @@ export interface LocationService {
   /** Called once while the entry file loads, so that a launch with no screen still receives fixes. */
   onFixes(receiver: (fixes: Fix[]) => Promise<void>): void;
   start(notice: RecordingNotice): Promise<void>;
+  /** Waits for fixes that have been taken but not handed over yet. Stopping throws those away. */
+  catchUp(): Promise<void>;
   stop(): Promise<void>;
 }

@@ -9,6 +9,7 @@ import { eraseDrive, readDrive, readDriver } from './storedDrive';
 
 const mutex = new Mutex();
 let drive: Drive | null = null;
+let hasStartedReceiver = false;
 
 /** Fixes arrive in overlapping callbacks, and between them the user's taps. Each waits its turn. */
 function inTurn(work: () => Promise<void>): Promise<void> {
@@ -37,10 +38,16 @@ async function restartReceiver(active: Drive): Promise<void> {
   try {
     await location.stop();
     await location.start({ title: t('record.notification.title'), body: t('record.notification.body') });
+    hasStartedReceiver = true;
   } catch {
     active.setStatus('paused');
     active.notice = 'receiverFailed';
   }
+}
+
+/** Android restores a task without its foreground service. That works on screen, and all but stops off it. */
+async function reviveIfNeeded(): Promise<void> {
+  if (drive?.isRecording && (drive.isSilent || !hasStartedReceiver)) await restartReceiver(drive);
 }
 
 async function record(active: Drive): Promise<void> {
@@ -75,7 +82,7 @@ export function openRecording(userId: string): Promise<void> {
         drive = await load(userId);
       }
       if (drive?.isAbandoned) await halt('paused');
-      else if (drive?.isSilent) await restartReceiver(drive);
+      else await reviveIfNeeded();
       useRecording.setState({ openedFor: userId, isUnreadable: false });
     } catch {
       useRecording.setState({ openedFor: null, isUnreadable: true });
@@ -85,9 +92,7 @@ export function openRecording(userId: string): Promise<void> {
 
 /** For each return to the foreground, the only time at which Android lets the receiver start. */
 export function reviveReceiver(): Promise<void> {
-  return inTurn(async () => {
-    if (drive?.isSilent) await restartReceiver(drive);
-  });
+  return inTurn(reviveIfNeeded);
 }
 
 export function startRecording(vehicleId: string): Promise<void> {
@@ -99,7 +104,13 @@ export function startRecording(vehicleId: string): Promise<void> {
   });
 }
 
-export function pauseRecording(): Promise<void> {
+/** Not in turn, since the fixes that it waits for need theirs. */
+async function awaitLateFixes(): Promise<void> {
+  if (drive?.isRecording) await services().location.catchUp();
+}
+
+export async function pauseRecording(): Promise<void> {
+  await awaitLateFixes();
   return inTurn(async () => {
     if (drive?.isRecording) await halt('paused');
   });
@@ -111,7 +122,8 @@ export function resumeRecording(): Promise<void> {
   });
 }
 
-export function stopRecording(): Promise<void> {
+export async function stopRecording(): Promise<void> {
+  await awaitLateFixes();
   return inTurn(() => halt('stopped'));
 }
 

@@ -41,15 +41,17 @@ const location = {
     if (phone.refusesGps) throw new Error('Not authorized');
     phone.isTracking = true;
   },
+  catchUp: () => app.receiveFixes(phone.lateFixes?.splice(0) ?? []),
   stop: async () => void (phone.isTracking = false),
 };
 
 /** Kills the app, and opens it again with only the disk left. */
-async function launch(userId = 'owner') {
+async function launch(userId = 'owner', firstFixes = []) {
   jest.resetModules();
   phone.isTracking = false;
   require('../device/services').provideServices({ keyValue, location });
   app = { ...require('./controls'), ...require('./state'), ...require('./live') };
+  await app.receiveFixes(firstFixes);
   await app.openRecording(userId);
 }
 
@@ -83,6 +85,14 @@ describe('recording', () => {
     await receive(fixes(160, 300));
     expect(await stoppedTrack()).toEqual(cleanTrack([fixes(0, 150), fixes(160, 300)]));
     expect(phone.isTracking).toBe(false);
+  });
+
+  test('fixes that the system still holds at Pause or Stop are kept', async () => {
+    phone.lateFixes = fixes(0, 50);
+    await app.pauseRecording();
+    await app.resumeRecording();
+    phone.lateFixes = fixes(60, 90);
+    expect(await stoppedTrack()).toEqual(cleanTrack([fixes(0, 50), fixes(60, 90)]));
   });
 
   test('overlapping callbacks and taps take their turns', async () => {
@@ -136,6 +146,12 @@ describe('after a kill', () => {
       expect(await stoppedTrack()).toEqual(cleanTrack([fixes(0, count), fixes(400, 420)]));
     },
   );
+
+  test('the GPS is started afresh even if the task that the system restored reports first', async () => {
+    await receive(fixes(0, 33));
+    await launch('owner', [fix(33)]);
+    expect([drive().segments.length, phone.isTracking]).toEqual([1, true]);
+  });
 
   test('a drive from hours ago comes back paused, with the GPS off', async () => {
     await receive(fixes(0, 33));

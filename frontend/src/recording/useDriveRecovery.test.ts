@@ -26,7 +26,7 @@ function useRecoveredStatus() {
 
 beforeEach(async () => {
   provideServices({
-    location: { start: jest.fn(), stop: jest.fn() },
+    location: { start: jest.fn(), catchUp: async () => undefined, stop: jest.fn() },
     keyValue: expoKeyValue,
   });
   onFound.mockClear();

@@ -63,6 +63,24 @@ test('a phone whose clock runs ahead loses only its first fix', async () => {
   expect(receivedSeconds()).toEqual([-898, -896]);
 });
 
+test('on Android, catching up waits for as long as late fixes keep coming, and not at all when none is late', async () => {
+  jest.useFakeTimers({ doNotFake: ['Date'] });
+  const caughtUp = jest.fn();
+  await report(0);
+  await expoLocation.catchUp();
+
+  Date.now.mockReturnValue(now + 600_000);
+  void expoLocation.catchUp().then(caughtUp);
+  for (const second of [2, 4, 6]) {
+    await report(second);
+    await jest.advanceTimersByTimeAsync(1000);
+  }
+  expect(caughtUp).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(caughtUp).toHaveBeenCalledTimes(1);
+  jest.useRealTimers();
+});
+
 test('a missing altitude is none, not zero', async () => {
   const missing = { altitude: 0, altitudeAccuracy: Platform.select({ ios: -1, android: 0 }) };
   await runLocationTask({ locations: [systemLocation(48, now, missing)] });

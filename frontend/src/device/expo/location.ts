@@ -9,6 +9,7 @@ const FIX_EVERY_MS = 2000;
 /** iOS ignores the interval and reports every second. */
 const THINNED_BELOW_MS = 1500;
 const STALE_AFTER_MS = 15_000;
+const LONGEST_CATCH_UP_S = 15;
 
 let startedAt: number | null = null;
 let lastPassedAt = 0;
@@ -71,6 +72,17 @@ export const expoLocation: LocationService = {
       showsBackgroundLocationIndicator: true,
       foregroundService: { notificationTitle: title, notificationBody: body, killServiceOnDestroy: false },
     });
+  },
+
+  // Android hands over each fix as a job, and holds jobs back to save power until the app is on screen.
+  async catchUp() {
+    if (Platform.OS !== 'android') return;
+    const recent = Date.now() - 2 * FIX_EVERY_MS;
+    for (let waitedS = 0; waitedS < LONGEST_CATCH_UP_S && lastPassedAt < recent; waitedS += 1) {
+      const before = lastPassedAt;
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      if (lastPassedAt === before) return;
+    }
   },
 
   async stop() {
