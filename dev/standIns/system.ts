@@ -6,4 +6,5 @@ export const browserSystem: SystemServices = {
   async openPage(url) {
     window.open(url, '_blank', 'noopener');
   },
+  clearCaches: async () => undefined,
 };

@@ -1,13 +1,12 @@
 import { useLocales } from 'expo-localization';
 import { useEffect, useLayoutEffect } from 'react';
-import { AppState } from 'react-native';
-import { closeDialogs, showToast } from '../src/components/ui';
+import { closeDialogs, showFailure, showToast } from '../src/components/ui';
+import { services } from '../src/device/services';
 import { applyLanguage } from '../src/i18n';
 import { useDriveRecovery } from '../src/recording';
 import { useReminders } from '../src/reminders';
 import { useProfile } from '../src/store/account';
 import { onSignOut } from '../src/store/online';
-import { setForeground } from '../src/store/session';
 import { useSyncStatus } from '../src/store/syncStatus';
 import { useFirstVehiclePrompt, useRegionalUnits } from './auth/useWelcome';
 import { isAtStart, openScreen } from './navigation/navigationRef';
@@ -17,15 +16,19 @@ import { useInviteLinks } from './navigation/useInviteLinks';
 /** What runs for as long as the app is open. It draws nothing, so its updates render no screen again. */
 export function Lifecycle(): null {
   useChosenLanguage();
-  useForegroundSync();
   useStorageWarning();
   useInviteLinks();
   useRegionalUnits();
   useFirstVehiclePrompt();
   useReminders(openDocument);
   useDriveRecovery(showUnsavedDrive);
-  useEffect(() => onSignOut(closeDialogs), []);
+  useEffect(() => onSignOut(leaveNothingBehind), []);
   return null;
+}
+
+function leaveNothingBehind(): void {
+  closeDialogs();
+  services().system.clearCaches().catch(showFailure);
 }
 
 function openDocument(params: StackParams['DocumentForm']): void {
@@ -40,13 +43,6 @@ function useChosenLanguage(): void {
   const choice = useProfile()?.language ?? null;
   const deviceLocales = useLocales();
   useLayoutEffect(() => applyLanguage(choice), [choice, deviceLocales]);
-}
-
-function useForegroundSync(): void {
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => setForeground(state === 'active'));
-    return () => subscription.remove();
-  }, []);
 }
 
 function useStorageWarning(): void {

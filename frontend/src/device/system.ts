@@ -1,8 +1,11 @@
 import type { ComponentType, ReactNode } from 'react';
 
 export interface SystemServices {
-  openSettings(): Promise<void>;
+  /** iOS can open only the app's own page. */
+  openSettings(page?: 'app' | 'location'): Promise<void>;
   openPage(url: string): Promise<void>;
+  /** Removes the copies of photos and files that viewing, picking and sharing leave on the phone. */
+  clearCaches(): Promise<void>;
 }
 
 export interface SignInBrowser {

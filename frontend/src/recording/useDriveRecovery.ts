@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../device/appState';
 import { useProfile } from '../store/account';
 import { loadRoutes } from '../store/entries';
 import { clearSavedRecording, openRecording, reviveReceiver } from './controls';
@@ -25,9 +25,6 @@ export function useDriveRecovery(onFound: () => void): void {
   useEffect(() => {
     if (!userId) return undefined;
     void recover(userId).then((isWaiting) => isWaiting && onFound());
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void reviveReceiver();
-    });
-    return () => subscription.remove();
+    return onForeground(reviveReceiver);
   }, [userId, onFound]);
 }

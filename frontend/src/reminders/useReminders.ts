@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 import { showToast } from '../components/ui';
+import { onForeground } from '../device/appState';
 import { services } from '../device/services';
 import { useFormat } from '../format';
 import { t as translate, useT } from '../i18n';
@@ -29,10 +29,7 @@ function useSchedule(): void {
 
   useEffect(() => {
     readPermission().catch(reportFailure);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') readPermission().catch(reportFailure);
-    });
-    return () => subscription.remove();
+    return onForeground(() => readPermission().catch(reportFailure));
   }, []);
 
   useEffect(() => {

@@ -10,10 +10,12 @@ const APPLE_TYPES: Record<string, string> = {
   '.xlsx': 'org.openxmlformats.spreadsheetml.sheet',
 };
 
+export const EXPORT_FOLDER = 'export';
+
 export const expoShareSheet: ShareSheet = {
   async shareFile({ name, mimeType, content }) {
     // The receiving app may read a file after the sheet has closed, so it stays until the next export.
-    const folder = new Directory(Paths.cache, 'export');
+    const folder = new Directory(Paths.cache, EXPORT_FOLDER);
     if (folder.exists) folder.delete();
     folder.create();
     const file = new File(folder, name);
