@@ -21,7 +21,7 @@ export function PermissionHelp({ permission, onRequest, compact }: PermissionHel
   const settings: LabelledAction = {
     label: t('common.openSettings'),
     icon: 'settings-outline',
-    onPress: () => services().system.openSettings(),
+    onPress: () => services().system.openSettings(permission === 'servicesOff' ? 'location' : 'app'),
   };
   const allow: LabelledAction = { label: t('record.permission.allow'), icon: 'location', onPress: onRequest };
   const help = {
