@@ -12,8 +12,8 @@ export interface RouteMapProps {
 
 export interface MapSnapshotProps {
   segments: readonly Segment[];
-  /** A picture in the cache, or null when none could be taken. */
-  onTaken(uri: string | null): void;
+  /** A picture that lasts until this resolves, or null when none could be taken. */
+  onTaken(uri: string | null): Promise<void>;
 }
 
 export interface MapService {

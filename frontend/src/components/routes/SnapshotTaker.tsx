@@ -17,11 +17,7 @@ export function SnapshotTaker(): ReactElement | null {
   if (!Snapshot || !wanted) return null;
   return (
     <View aria-hidden style={styles.unseen}>
-      <Snapshot
-        key={wanted.file}
-        segments={segments}
-        onTaken={(uri) => void keepSnapshot(wanted.file, uri)}
-      />
+      <Snapshot key={wanted.file} segments={segments} onTaken={(uri) => keepSnapshot(wanted.file, uri)} />
     </View>
   );
 }

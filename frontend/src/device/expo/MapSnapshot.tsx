@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
@@ -20,6 +21,13 @@ export function MapSnapshot({ segments, onTaken }: MapSnapshotProps): ReactEleme
     return () => clearTimeout(timer);
   }, []);
 
+  async function handOver(path: string): Promise<void> {
+    // iOS gives a bare path, and in the documents folder, where a picture of someone's street would stay for good.
+    const picture = new File(path.startsWith('/') ? `file://${path}` : path);
+    await onTaken(picture.uri);
+    if (picture.exists) picture.delete();
+  }
+
   function take(): void {
     map.current
       ?.takeSnapshot({
@@ -29,11 +37,7 @@ export function MapSnapshot({ segments, onTaken }: MapSnapshotProps): ReactEleme
         quality: 0.7,
         result: 'file',
       })
-      // iOS gives a bare path.
-      .then(
-        (path) => onTaken(path.startsWith('/') ? `file://${path}` : path),
-        () => onTaken(null),
-      );
+      .then(handOver, () => onTaken(null));
   }
 
   return (

@@ -13,12 +13,14 @@ export const NativeRouteMap = memo(function NativeRouteMap({
   segments,
   label,
   live = false,
+  inPage = false,
 }: RouteMapProps): ReactElement {
   const { dark, colors, tones } = useTheme();
   const map = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const [isMoved, setIsMoved] = useState(false);
   const [user, setUser] = useState<LatLng>();
+  const styles = useStyles();
   const [first, last] = [segments[0]?.[0], segments.at(-1)?.at(-1)];
 
   const region = useMemo((): Region | undefined => {
@@ -33,10 +35,13 @@ export const NativeRouteMap = memo(function NativeRouteMap({
 
   return (
     <>
-      <View style={StyleSheet.absoluteFill} onTouchMove={() => setIsMoved(true)}>
+      <View
+        style={[StyleSheet.absoluteFill, inPage && !live && styles.still]}
+        onTouchMove={() => setIsMoved(true)}
+      >
         <MapView
           ref={map}
-          aria-label={label}
+          accessibilityLabel={label}
           style={StyleSheet.absoluteFill}
           initialRegion={region}
           userInterfaceStyle={dark ? 'dark' : 'light'}
@@ -69,5 +74,7 @@ function Dot({ point, color }: { point: Point; color: string }): ReactElement {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  // A native map takes every drag that starts on it, so the page around it could not be scrolled.
+  still: { pointerEvents: 'none' },
   dot: { width: 20, height: 20, borderRadius: radius.pill, borderWidth: 3, borderColor: colors.card },
 }));

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import { expoMap } from './map';
@@ -48,6 +49,11 @@ describe('the route map', () => {
     });
   });
 
+  test('leaves drags to the page that it lies in', async () => {
+    await show(<RouteMap inPage segments={PAUSED_ONCE} label="Map" />);
+    expect(screen.root).toHaveStyle({ pointerEvents: 'none' });
+  });
+
   test('stays narrow across the date line', async () => {
     await show(<RouteMap segments={[line([0, 179.9995], [0, -179.9995])]} label="Map" />);
     const { longitude, longitudeDelta } = map().props.initialRegion;
@@ -92,6 +98,17 @@ describe('a snapshot', () => {
     expect(onTaken).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
     await emit('onMapLoaded');
     expect(onTaken.mock.calls).toEqual([['file:///cache/map.jpg']]);
+  });
+
+  test('is removed once it has been handed over', async () => {
+    const picture = new File(Paths.document, 'snapshot-1.jpg');
+    picture.write('home');
+    let handed;
+    takeSnapshot.mockResolvedValue(picture.uri);
+    onTaken.mockImplementationOnce(async (uri) => (handed = await new File(uri).text()));
+    await show(<Snapshot segments={PAUSED_ONCE} onTaken={onTaken} />);
+    await emit('onMapLoaded');
+    expect([handed, picture.exists]).toEqual(['home', false]);
   });
 
   test('that fails gives none', async () => {
