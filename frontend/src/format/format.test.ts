@@ -1,4 +1,4 @@
-import { toKm, unitsForRegion } from '@odomark/core';
+import { parseTypedNumber, toKm, unitsForRegion } from '@odomark/core';
 import { dateFormats } from './dates';
 import { measureFormats } from './measures';
 import { numberFormats } from './numbers';
@@ -28,6 +28,11 @@ describe('formats', () => {
   it('follow the locale’s decimal mark', () => {
     expect(measuresIn('de-DE').distance(10_420).text).toBe('10,4 km');
     expect(numberFormats('de-DE').editable(10001.5)).toBe('10001,5');
+  });
+
+  it('read a fuel price from a comma keypad on a phone set to American English', () => {
+    const { decimalMark } = numberFormats('en-US', ',');
+    expect(parseTypedNumber('1,789', { decimalMark, decimals: 3 })).toEqual({ value: '1.789' });
   });
 
   it('show days as saved, and instants by the device’s clock', () => {

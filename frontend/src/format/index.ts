@@ -18,8 +18,8 @@ export interface Format extends NumberFormats, DateFormats, MeasureFormats {
 const REGION_CURRENCIES: Record<string, string> = { AU: 'AUD', CA: 'CAD', CH: 'CHF', GB: 'GBP', US: 'USD' };
 
 function createFormat(language: Language, units: UnitChoices): Format {
-  const [{ languageTag, regionCode, currencyCode }] = getLocales();
-  const numbers = numberFormats(languageTag);
+  const [{ languageTag, regionCode, currencyCode, decimalSeparator }] = getLocales();
+  const numbers = numberFormats(languageTag, decimalSeparator);
   // Dates take their order from the region, and their month names from the app's language.
   const dates = dateFormats(regionCode ? `${language}-${regionCode}` : language);
   const defaultCurrency = currencyCode ?? REGION_CURRENCIES[regionCode ?? ''] ?? 'EUR';

@@ -9,7 +9,8 @@ export interface NumberFormats {
   moneyList(totals: readonly Money[]): string;
 }
 
-export function numberFormats(locale: string): NumberFormats {
+/** An iPhone's number pad has one mark, which follows the region and can differ from the language's. */
+export function numberFormats(locale: string, keypadMark?: string | null): NumberFormats {
   // Building a formatter costs far more than using one.
   const formatters = new Map<string, Intl.NumberFormat>();
 
@@ -27,7 +28,7 @@ export function numberFormats(locale: string): NumberFormats {
     return formatter.format(value);
   }
 
-  const decimalMark = format(1.5, 1, 1).includes(',') ? ',' : '.';
+  const decimalMark = (keypadMark ?? format(1.5, 1, 1)).includes(',') ? ',' : '.';
   const money: NumberFormats['money'] = (amount, currency, decimals = currencyDecimals(currency)) =>
     format(Number(amount), decimals, decimals, currency);
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useT } from '../../i18n';
 import { Input, type InputProps } from '../ui';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
@@ -10,6 +11,7 @@ export interface TextFieldProps<Values extends FieldValues>
 }
 
 export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactElement {
+  const t = useT();
   const { control, name, hint, optional, findProblem, onChangeText, onFocus, ...input } = props;
   const { value, setValue, invalid, frameProps, inputRef, reveal, focusNext } = useField(props, findProblem);
   const next: Partial<InputProps> = {
@@ -20,6 +22,8 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
   return (
     <FieldFrame {...frameProps}>
       <Input
+        // iOS's number pads have no return key. React Native adds a button, in English unless it is given a text.
+        inputAccessoryViewButtonLabel={t(input.onSubmitEditing ? 'common.done' : 'common.next')}
         {...(!input.multiline && next)}
         {...input}
         ref={inputRef}

@@ -11,6 +11,7 @@ export const common: Translation<typeof english> = {
   discard: 'Verwerfen',
   done: 'Fertig',
   edit: 'Bearbeiten',
+  next: 'Weiter',
   remove: 'Entfernen',
   retry: 'Erneut versuchen',
   save: 'Speichern',

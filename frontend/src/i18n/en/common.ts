@@ -8,6 +8,7 @@ export const common = {
   discard: 'Discard',
   done: 'Done',
   edit: 'Edit',
+  next: 'Next',
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',

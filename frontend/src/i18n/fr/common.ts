@@ -11,6 +11,7 @@ export const common: Translation<typeof english> = {
   discard: 'Abandonner',
   done: 'Terminé',
   edit: 'Modifier',
+  next: 'Suivant',
   remove: 'Retirer',
   retry: 'Réessayer',
   save: 'Enregistrer',
