@@ -23,7 +23,7 @@ export async function deletePhoto(call: Call, key: string): Promise<void> {
   if (photo.state === 'discarded' || photo.state === 'removed') return;
   await inTransaction(call, (inner) =>
     changeTargetPhotos(inner, photo, async (keys) => {
-      await db.update(PhotoEntity, { key }, { state: 'discarded' });
+      await inner.db.update(PhotoEntity, { key }, { state: 'discarded' });
       return keys.filter((each) => each !== key);
     }),
   );
