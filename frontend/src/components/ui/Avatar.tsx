@@ -39,6 +39,7 @@ export function Avatar({ user, size = 40, picture }: AvatarProps): ReactElement 
       {source && (
         <Image
           source={source}
+          recyclingKey={user.username}
           accessibilityLabel=""
           cachePolicy={picture ? 'memory-disk' : 'memory'}
           style={StyleSheet.absoluteFill}
