@@ -8,6 +8,17 @@ const VIOLET = '#7C3AED';
 const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const locales = { en, fr, de };
 
+/** What the server keeps, in the words of Apple's privacy manifest. */
+const COLLECTED = [
+  'EmailAddress',
+  'UserID',
+  'PreciseLocation',
+  'PhotosorVideos',
+  'OtherUserContent',
+  'OtherFinancialInfo',
+  'PurchaseHistory',
+];
+
 /** Expo reads paths from the folder that it runs in. These hold from any workspace. */
 function own(path: string): string {
   return `../frontend/${path}`;
@@ -24,7 +35,19 @@ const config: ExpoConfig = {
   primaryColor: VIOLET,
   icon: own('assets/icon.png'),
   locales,
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED.map((kind) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
+  },
   android: {
     package: APP_ID,
     // Tracks show where someone lives, so they stay out of Google's backup. The server has them.

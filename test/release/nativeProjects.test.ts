@@ -62,6 +62,15 @@ describe('the iOS project', () => {
     expect(info[purpose]).toBe(texts[0]);
   });
 
+  test('declares that it collects locations and tracks nobody', async () => {
+    const manifest = plist.parse(await read('ios/Odomark/PrivacyInfo.xcprivacy'));
+
+    expect(manifest.NSPrivacyTracking).toBe(false);
+    expect(manifest.NSPrivacyCollectedDataTypes.map((kind) => kind.NSPrivacyCollectedDataType)).toContain(
+      'NSPrivacyCollectedDataTypePreciseLocation',
+    );
+  });
+
   test('opens odomark:// links, and keeps its files and traffic to itself', () => {
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('odomark');
     expect(info.UIFileSharingEnabled).toBeUndefined();
