@@ -10,7 +10,7 @@ import {
 } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
 import { jsonObject } from '../../database/fieldSql';
-import { sql } from '../../database/sql';
+import { readerLookup, type ReaderLookup } from './readerLookup';
 import { membershipSql, relationSql } from './relations';
 
 export interface Shareable {
@@ -41,6 +41,12 @@ export const STANDING_FACTS = {
   }),
 };
 
+function factsLookup(kind: Shareable['kind']): ReaderLookup<{ facts: StandingFacts }> {
+  return readerLookup(`SELECT ${STANDING_FACTS[kind]} AS facts FROM ${kind} WHERE id = $2`);
+}
+
+const findFacts = { routes: factsLookup('routes'), vehicles: factsLookup('vehicles') };
+
 export function toStanding(id: string, { owner, ...standing }: StandingFacts): Standing {
   if (!owner) return standing;
   return { ...standing, readOnly: readOnlyVehicleIds(owner.vehicles, activePlan(owner, Date.now())).has(id) };
@@ -52,8 +58,7 @@ export async function standingOn(
   userId: string,
   { kind, id }: Shareable,
 ): Promise<Standing | null> {
-  const statement = `SELECT ${STANDING_FACTS[kind]} AS facts FROM ${kind} WHERE id = $2`;
-  const [row] = await sql<{ facts: StandingFacts }>(db, statement, [userId, id]);
+  const row = await findFacts[kind](db, [userId, id]);
   return row ? toStanding(id, row.facts) : null;
 }
 

@@ -12,6 +12,7 @@ import {
 import type { EntityManager } from 'typeorm';
 import { selectList } from '../../database/fieldSql';
 import { sql } from '../../database/sql';
+import { readerLookup } from '../access/readerLookup';
 import { relationSql } from '../access/relations';
 import { pageSql, pageValues, toPage, type PageQuery } from '../entries/paging';
 import { ROW_FIELDS } from '../entries/tables';
@@ -33,11 +34,10 @@ const DETAIL = `
   FROM routes JOIN route_views ON route_id = routes.id ${ROUTE_JOINS}
   WHERE routes.id = $2 AND routes.user_id <> $1`;
 
+const findDetail = readerLookup<WithVehicleStanding<RouteDetail> & { relation: Relation }>(DETAIL);
+
 export async function readRoute(db: EntityManager, userId: string, id: string): Promise<RouteDetail> {
-  const [row] = await sql<WithVehicleStanding<RouteDetail> & { relation: Relation }>(db, DETAIL, [
-    userId,
-    id,
-  ]);
+  const row = await findDetail(db, [userId, id]);
   if (!row) throw new Refusal('not_found');
   const { relation, onVehicle, ...route } = row;
   requirePermission('view', { relation, visibility: route.visibility });
