@@ -22,12 +22,19 @@ function listSql(page: string): string {
 }
 
 const PUBLIC = newest('route_views', `visibility = 'public' AND user_id NOT IN (${BLOCKED_IDS})`);
-const OF_FRIENDS = `
-  SELECT theirs.* FROM (${FRIEND_IDS}) friends(id), LATERAL (${newest('route_views', 'user_id = friends.id')}) theirs`;
+// Nothing older than a whole page of public routes can be on the page.
+const END_OF_PUBLIC = `(SELECT CASE WHEN count(*) = $4 THEN min(listed_at) ELSE '-infinity' END FROM (${PUBLIC}) page)`;
+
+function ofFriends(condition: string): string {
+  const theirs = newest('route_views', `user_id = friends.id AND ${condition}`);
+  return `SELECT theirs.* FROM (${FRIEND_IDS}) friends(id), LATERAL (${theirs}) theirs`;
+}
 
 const FEEDS = {
-  all: listSql(newest(`((${PUBLIC}) UNION ${OF_FRIENDS}) candidates`, 'true')),
-  friends: listSql(newest(`(${OF_FRIENDS}) candidates`, 'true')),
+  all: listSql(
+    newest(`((${PUBLIC}) UNION ${ofFriends(`listed_at >= ${END_OF_PUBLIC}`)}) candidates`, 'true'),
+  ),
+  friends: listSql(newest(`(${ofFriends('true')}) candidates`, 'true')),
 };
 const OF_USER = listSql(newest('route_views', `user_id = $5 AND (visibility = 'public' OR $6)`));
 
