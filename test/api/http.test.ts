@@ -65,3 +65,11 @@ it('takes a request that names JSON and has no body', async () => {
   const user = await server.signIn();
   expect((await user.fetch('/auth/session', { method: 'DELETE', headers: JSON_TYPE })).status).toBe(204);
 });
+
+it.each(['/health', '/me'])('sets the security headers in its answer to %s', async (path) => {
+  expect(Object.fromEntries((await server.guest.fetch(path)).headers)).toMatchObject({
+    'strict-transport-security': expect.stringContaining('max-age='),
+    'x-content-type-options': 'nosniff',
+    'cross-origin-resource-policy': 'cross-origin',
+  });
+});

@@ -1,13 +1,22 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { DEVICE_HEADER, Refusal, SEQUENCE_HEADER, SERVER_TIME_HEADER } from '@odomark/core';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { readAccessToken } from '../services/auth/tokens';
 import { bearerTokenOf } from './call';
 import { REQUEST_ID_HEADER } from './requestLog';
+
+// Built once: Fastify's plugin for it builds it again for every request.
+const setSecurityHeaders = helmet({
+  // The web pages set their own.
+  contentSecurityPolicy: false,
+  // Social sign-in from a browser returns to the window that opened it.
+  crossOriginOpenerPolicy: false,
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+});
 
 /** Many clients name JSON as the type of every request, with or without a body. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -45,20 +54,13 @@ export async function registerPlugins(app: FastifyInstance): Promise<void> {
   app.addHook('onRequest', (request, reply, done) => {
     request.bearer = readAccessToken(settings, bearerTokenOf(request));
     reply.header(REQUEST_ID_HEADER, request.id).header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, Date.now());
     done();
   });
 
-  await app.register(helmet, {
-    // The web pages set their own.
-    contentSecurityPolicy: false,
-    // Social sign-in from a browser returns to the window that opened it.
-    crossOriginOpenerPolicy: false,
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-  });
   // Any origin may call: there are no cookies, so a page has only the token that it was given.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
