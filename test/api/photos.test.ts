@@ -67,6 +67,12 @@ describe('an upload', () => {
       '422 not_an_image',
     ],
     ['too many pixels', () => picture(5001, 5000).jpeg().toBuffer(), '413 photo_too_large'],
+    [
+      'a large progressive JPEG',
+      () => picture(4000, 3400).jpeg({ progressive: true }).toBuffer(),
+      '413 photo_format_too_large',
+    ],
+    ['a very wide PNG', () => picture(100_000, 10).png().toBuffer(), '413 photo_format_too_large'],
     ['far too many bytes', async () => Buffer.alloc(LIMITS.photoBytes * 2), '413 photo_too_large'],
     ['one byte too many', async () => Buffer.alloc(LIMITS.photoBytes + 1), '413 photo_too_large'],
   ])('of %s is refused', async (_name, file, expected) => {

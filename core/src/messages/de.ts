@@ -23,6 +23,8 @@ export const de: Messages = {
     vehicle_read_only: 'Dieses Fahrzeug ist schreibgeschützt, weil das zugehörige Abo abgelaufen ist.',
     vehicle_photos_full: 'Ein Fahrzeug kann 20 Fotos haben. Entferne zuerst eines.',
     not_an_image: 'Diese Datei ist kein JPEG-, PNG- oder WebP-Foto.',
+    photo_format_too_large:
+      'Dieses Foto ist für sein Format zu groß. Verkleinere es oder speichere es als Standard-JPEG.',
     photo_too_large: 'Dieses Foto ist zu groß. Die Grenze liegt bei 10 MB und 25 Megapixeln.',
     invite_unusable: 'Diese Einladung ist abgelaufen, zurückgezogen oder schon verwendet worden.',
     already_member: 'Diese Person hat schon Zugriff auf das Fahrzeug oder ist eingeladen.',

@@ -21,6 +21,8 @@ export const en = {
     vehicle_read_only: 'This vehicle is read-only because its owner’s subscription has ended.',
     vehicle_photos_full: 'A vehicle holds up to 20 photos. Remove one first.',
     not_an_image: 'That file is not a JPEG, PNG or WebP photo.',
+    photo_format_too_large:
+      'That photo is too large for its format. Make it smaller, or save it as a standard JPEG.',
     photo_too_large: 'That photo is too large. The limit is 10 MB and 25 megapixels.',
     invite_unusable: 'This invitation has expired, was withdrawn or has already been used.',
     already_member: 'That person already has access to this vehicle, or an invitation to it.',

@@ -23,6 +23,8 @@ export const fr: Messages = {
     vehicle_read_only: 'Ce véhicule est en lecture seule, car l’abonnement de son propriétaire a pris fin.',
     vehicle_photos_full: 'Un véhicule peut avoir 20 photos. Supprimez-en une d’abord.',
     not_an_image: 'Ce fichier n’est pas une photo JPEG, PNG ou WebP.',
+    photo_format_too_large:
+      'Cette photo est trop grande pour son format. Réduisez-la, ou enregistrez-la en JPEG standard.',
     photo_too_large: 'Cette photo est trop grande. La limite est de 10 Mo et 25 mégapixels.',
     invite_unusable: 'Cette invitation a expiré, a été retirée ou a déjà servi.',
     already_member: 'Cette personne a déjà accès à ce véhicule ou y est déjà invitée.',

@@ -18,6 +18,7 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
   deleted: 404,
   invite_unusable: 404,
   too_large: 413,
+  photo_format_too_large: 413,
   photo_too_large: 413,
   rate_limited: 429,
   server_error: 500,
