@@ -64,4 +64,5 @@ export const ZoneEntity = table<Zone & { id: string; userId: string }>('protecti
   lat: real,
   lon: real,
   protectionRadiusM: integer,
+  wasFrequent: flag,
 });

@@ -10,7 +10,8 @@ export class Sharing1799000002000 implements MigrationInterface {
         user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
         lat double precision NOT NULL,
         lon double precision NOT NULL,
-        protection_radius_m integer NOT NULL
+        protection_radius_m integer NOT NULL,
+        was_frequent boolean NOT NULL DEFAULT false
       );
       CREATE INDEX protection_zones_user ON protection_zones (user_id);
 

@@ -1,3 +1,11 @@
 export { zonesPassed } from './cut';
 export * from './viewerRoute';
-export { drawZone, findZone, FREQUENT_ZONE_ROUTES, hiddenRadiusM, routeEnds, type Zone } from './zones';
+export {
+  drawZone,
+  findZone,
+  FREQUENT_ZONE_ROUTES,
+  hiddenRadiusM,
+  hides,
+  routeEnds,
+  type Zone,
+} from './zones';

@@ -15,10 +15,16 @@ export interface Zone {
   lat: number;
   lon: number;
   protectionRadiusM: number;
+  /** Stays set when the routes that made it frequent are deleted. */
+  wasFrequent?: boolean;
 }
 
 export function hiddenRadiusM(zone: Zone): number {
   return zone.protectionRadiusM * HIDDEN_WITHIN;
+}
+
+export function hides(zone: Zone, place: Place): boolean {
+  return distanceM([zone.lat, zone.lon], place) <= hiddenRadiusM(zone);
 }
 
 export function routeEnds(track: CheckedTrack): [start: Position, end: Position] {
