@@ -31,6 +31,17 @@ describe('last write wins', () => {
     expect(merged).toMatchObject({ amount: '45', currency: 'EUR', lostFields: ['currency'] });
   });
 
+  it('across a service and an expense that an offline phone linked to it', async () => {
+    const fields = { vehicleId: vehicle.id, cost: '100', currency: 'EUR' };
+    const service = await add(user, 'Maintenance', { ...fields, ...hoursAgo(4) });
+    await edit(user, 'Maintenance', service, { cost: '120', ...hoursAgo(1) });
+    const expense = { id: crypto.randomUUID() };
+    await edit(user, 'Maintenance', service, { expenseId: expense.id, ...hoursAgo(3) });
+    const merged = await edit(user, 'Expense', expense, { amount: '110', note: 'Oil', ...hoursAgo(2) });
+    expect(merged).toMatchObject({ amount: '120', note: 'Oil', lostFields: ['amount'] });
+    expect(await user.call('getMaintenance', at(service))).toMatchObject({ cost: '120', description: 'Oil' });
+  });
+
   it('and a clock that runs ahead wins nothing by it', async () => {
     await edit(user, 'Vehicle', vehicle, { name: 'From tomorrow', ...hoursAgo(-24) });
     expect((await edit(user, 'Vehicle', vehicle, { name: 'Van' })).name).toBe('Van');

@@ -4,7 +4,7 @@ import { entryEditSchemas, entryProblems } from '../model';
 import { changeOf } from './applyWrite';
 import type { EntryChange, EntryWrite } from './entryWrite';
 import { pickFields } from './fieldGroups';
-import { linkedWrites } from './linkedExpense';
+import { copiedEdits, linkedWrites } from './linkedExpense';
 import { firstStamps, mergeFields, stampFields, type Stamp, type Stamps } from './merge';
 import { writtenFields } from './rows';
 import { checkWriteAccess, mayLinkExpense, mayLinkRoute, type Holdings } from './writeAccess';
@@ -71,5 +71,9 @@ export function decideWrite(write: EntryWrite, stamp: Stamp, holdings: Holdings,
   const change = stamped(winning);
   const problems = problemsOf(change, holdings, now);
   if (Object.keys(problems).length > 0) throw new Refusal('invalid', problems);
-  return { changes: [change, ...linkedWrites(winning, holdings.rowOf).map(stamped)], lostFields };
+  const linked = linkedWrites(winning, holdings.rowOf).map((each) => ({
+    ...stamped(each),
+    ...(each.method === 'PUT' && { stamps: { ...firstStamps(stamp), edited: copiedEdits(change.stamps) } }),
+  }));
+  return { changes: [change, ...linked], lostFields };
 }

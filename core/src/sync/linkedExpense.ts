@@ -1,6 +1,7 @@
 import type { ExpenseFields, MaintenanceFields } from '../model';
 import type { EntryWrite, RowLookup } from './entryWrite';
 import { pickFields } from './fieldGroups';
+import type { Stamps } from './merge';
 import type { RowFields } from './rows';
 
 function given<Fields extends object>(fields: Fields): Partial<Fields> {
@@ -23,6 +24,12 @@ function toMaintenance(expense: Partial<ExpenseFields>): Partial<MaintenanceFiel
   const { date, odometerKm, amount, currency, station, note } = expense;
   const description = note === null ? '' : note;
   return given({ date, odometerKm, cost: amount, currency, workshop: station, description });
+}
+
+/** A new expense takes over the history of the values that it copies, so an edit wins on both sides or on neither. */
+export function copiedEdits(record: Stamps): Stamps['edited'] {
+  const { date, odometerKm, money, workshop, description } = record.edited ?? {};
+  return given({ date, odometerKm, money, station: workshop, note: description }) as Stamps['edited'];
 }
 
 function link(maintenanceId: string, record: MaintenanceFields, id: string, rowOf: RowLookup): EntryWrite {
