@@ -38,6 +38,13 @@ describe('the feed', () => {
     expect(await listed('friends')).toEqual(['friend friends', 'friend public']);
   });
 
+  it('leaves out even the public routes of someone blocked, whichever of the two blocked', async () => {
+    await Promise.all([friend, stranger].map((user) => drive(user, 'public', MORNING)));
+    await reader.call('blockUser', at(friend));
+    await stranger.call('blockUser', at(reader));
+    expect(await wholeFeed()).toEqual([]);
+  });
+
   it('pages through routes that began at the same moment', async () => {
     const routes = await Promise.all(Array.from({ length: 5 }, () => drive(friend, 'public', MORNING)));
     expect(ids(await wholeFeed()).sort()).toEqual(ids(routes).sort());

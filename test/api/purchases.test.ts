@@ -1,5 +1,5 @@
 import { STORE_PLATFORMS } from '@odomark/core';
-import { afterAll, afterEach, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { appStoreNotification } from '../../dev/server/stores/appStoreApi';
 import { playNotification, pushToken } from '../../dev/server/stores/playApi';
 import type { StorePurchase } from '../../dev/server/stores/purchase';
@@ -102,6 +102,21 @@ describe.each(STORE_PLATFORMS)('a purchase on %s', (platform) => {
     expect([await notify(purchase), await planOf(user)]).toEqual([200, 'free']);
     purchase.state = 'active';
     expect([await notify(purchase), await planOf(user)]).toEqual([200, 'gtr']);
+  });
+
+  it('stays refunded when an older answer from the store arrives late', async () => {
+    const { user, purchase } = await buy({ platform });
+    await report(user, purchase);
+    const store = server.services.stores[platform];
+    const stale = await store.lookUp(purchase.receipt);
+    const slowLookUp = vi.spyOn(store, 'lookUp').mockImplementationOnce(async () => {
+      purchase.state = 'refunded';
+      await notify(purchase);
+      return stale;
+    });
+    onTestFinished(() => slowLookUp.mockRestore());
+    await report(user, purchase);
+    expect(await planOf(user)).toBe('free');
   });
 
   it('is believed from the store and never from a notification', async () => {
