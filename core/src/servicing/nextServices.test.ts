@@ -66,6 +66,17 @@ describe('the next service', () => {
     expect(openIds(older, oilChange(), reworded)).toEqual(['again']);
   });
 
+  it('keeps its interval when the job is logged again without one, unless that record names it', () => {
+    const again = { id: 'again', date: '2026-06-01', odometerKm: 54_000, repeatKm: null, repeatMonths: null };
+    expect(nextServices([oilChange(again), oilChange()], 56_000, '2026-07-01')).toMatchObject([
+      { record: { id: 'again' }, limits: [{ odometerKm: 69_000 }, { day: '2027-06-01' }] },
+    ]);
+    expect(openIds(oilChange(), oilChange({ ...again, previousId: 'first' }))).toEqual([]);
+    expect(openIds(oilChange({ repeatMonths: null }), oilChange({ ...again, odometerKm: null }))).toEqual([
+      'first',
+    ]);
+  });
+
   it('follows a repeat logged on the same day at the same reading', () => {
     const again = oilChange({ id: 'again', previousId: 'first' });
     expect(openIds(oilChange(), again)).toEqual(['again']);

@@ -1,4 +1,5 @@
 import { daysBetween, plusMonths } from '../calendar';
+import { groupInto } from '../collections';
 import type { MaintenanceRecord } from '../model';
 import { DUE_SOON_DAYS, URGENCIES, urgencyOf, type Urgency } from '../reminders';
 
@@ -48,23 +49,33 @@ function limitsOf(record: MaintenanceRecord, currentKm: number, today: string): 
   return limits.sort(mostPressingFirst);
 }
 
-function isLater(a: MaintenanceRecord, b: MaintenanceRecord): boolean {
-  if (a.date !== b.date) return a.date > b.date;
-  if (a.odometerKm !== b.odometerKm) return (a.odometerKm ?? -1) > (b.odometerKm ?? -1);
-  return a.id > b.id;
+function jobOf({ type, description }: MaintenanceRecord): string {
+  return `${type} ${description.toLowerCase().replace(/\s+/g, ' ')}`;
+}
+
+/** A record that was typed afresh, with no interval, takes over the one that its job had. */
+function carriedOn(before: MaintenanceRecord, record: MaintenanceRecord): MaintenanceRecord {
+  if (record.previousId !== null || record.repeatKm !== null || record.repeatMonths !== null) return record;
+  const { repeatKm, repeatMonths } = before;
+  const hasNothingToCountFrom = record.odometerKm === null && repeatMonths === null;
+  return hasNothingToCountFrom ? before : { ...record, repeatKm, repeatMonths };
 }
 
 /** A job is done again by a record that names it as `previousId`, or a later one with its type and words. */
-function lastOfEachJob(records: readonly MaintenanceRecord[]): MaintenanceRecord[] {
+export function lastOfEachJob(records: readonly MaintenanceRecord[]): MaintenanceRecord[] {
   const repeated = new Set(records.map((record) => record.previousId));
-  const last = new Map<string, MaintenanceRecord>();
-  for (const record of records) {
-    const job = `${record.type} ${record.description.toLowerCase().replace(/\s+/g, ' ')}`;
-    const known = last.get(job);
-    const byLink = known?.date === record.date && repeated.has(known.id) !== repeated.has(record.id);
-    if (!known || (byLink ? repeated.has(known.id) : isLater(record, known))) last.set(job, record);
-  }
-  return [...last.values()].filter((record) => !repeated.has(record.id));
+  const oldestFirst = (a: MaintenanceRecord, b: MaintenanceRecord): number => {
+    if (a.date !== b.date) return a.date < b.date ? -1 : 1;
+    const byLink = Number(repeated.has(b.id)) - Number(repeated.has(a.id));
+    return byLink || (a.odometerKm ?? -1) - (b.odometerKm ?? -1) || (a.id < b.id ? -1 : 1);
+  };
+  return [...groupInto(records, jobOf).values()]
+    .map((times) =>
+      times
+        .sort(oldestFirst)
+        .reduce((before, record) => (repeated.has(before.id) ? record : carriedOn(before, record))),
+    )
+    .filter((record) => !repeated.has(record.id));
 }
 
 /** When each repeating job of one vehicle is next due, most pressing first. */

@@ -1,13 +1,15 @@
+import { lastOfEachJob } from '@odomark/core';
 import type { ReactElement } from 'react';
 import { describeMaintenance } from '../../src/components/garage/maintenance/describeMaintenance';
 import { MaintenanceForm } from '../../src/components/garage/maintenance/MaintenanceForm';
 import { blankMaintenance } from '../../src/components/garage/maintenance/maintenanceValues';
 import { RecordScreen } from '../../src/components/garage/records/RecordScreen';
-import { useEntry, useLoaded } from '../../src/store/entries';
+import { useLoaded, useRecords } from '../../src/store/entries';
 import type { ScreenProps } from '../navigation/params';
 
 export function MaintenanceScreen({ route: { params } }: ScreenProps<'MaintenanceForm'>): ReactElement {
-  const previous = useEntry('maintenance', params.repeatOfId);
+  const records = useRecords('maintenance', params.vehicleId);
+  const previous = lastOfEachJob(records).find(({ id }) => id === params.repeatOfId);
   // The form offers the currency of the last expense.
   const ready = useLoaded('expenses');
   return (
