@@ -3,8 +3,9 @@ import { readdir } from 'node:fs/promises';
 import { photoPath } from '@odomark/core';
 import { expect, it } from 'vitest';
 import { uploadPhoto } from '../support';
-import { add, answer, at, creation, edit } from './helpers/entries';
-import { addMember, befriend, serverForFile } from './helpers/people';
+import { add, answer, at, creation, edit } from '../support/entries';
+import { addMember, befriend } from '../support/people';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 

@@ -2,8 +2,9 @@ import { endpoints, type Endpoint, type EndpointName } from '@odomark/core';
 import fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
 import { uploadPhoto, type TestUser } from '../support';
-import { BODIES, add, now } from './helpers/entries';
-import { befriend, invitation, serverForFile, subscriber } from './helpers/people';
+import { add, BODIES, now } from '../support/entries';
+import { befriend, invitation, subscriber } from '../support/people';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 const RUNS = 40;

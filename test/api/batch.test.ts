@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { DEVICE_HEADER, LIMITS, SEQUENCE_HEADER, refusalMessage } from '@odomark/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { BODIES, add, answer, now } from './helpers/entries';
-import { serverForFile } from './helpers/people';
-import { replicaOf } from './helpers/replica';
+import { add, answer, BODIES, now } from '../support/entries';
+import { replicaOf } from '../support/replica';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 const PHONE = { [DEVICE_HEADER]: 'phone' };

@@ -1,7 +1,8 @@
 import { DEVICE_HEADER, SEQUENCE_HEADER } from '@odomark/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { add, answer, at, change, creation, edit } from './helpers/entries';
-import { addMember, serverForFile } from './helpers/people';
+import { add, answer, at, change, creation, edit } from '../support/entries';
+import { addMember } from '../support/people';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 const hoursAgo = (hours) => ({ updatedAt: new Date(Date.now() - hours * 3_600_000).toISOString() });

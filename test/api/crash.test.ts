@@ -3,9 +3,10 @@ import { setTimeout } from 'node:timers/promises';
 import { DEVICE_HEADER } from '@odomark/core';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { buildProductionServer, createClient, startRelay } from '../support';
-import { BODIES, add, ids, now } from './helpers/entries';
-import { addMember, serverForFile } from './helpers/people';
-import { Replica, replicaOf } from './helpers/replica';
+import { add, BODIES, ids, now } from '../support/entries';
+import { addMember } from '../support/people';
+import { Replica, replicaOf } from '../support/replica';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 

@@ -1,7 +1,8 @@
 import { encodeTrack } from '@odomark/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { MORNING, add, at, edit, ids, straightDrive } from './helpers/entries';
-import { befriend, serverForFile } from './helpers/people';
+import { add, at, edit, ids, MORNING, straightDrive } from '../support/entries';
+import { befriend } from '../support/people';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 const HOUR_MS = 3_600_000;

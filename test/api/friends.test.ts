@@ -1,8 +1,9 @@
 import { problemMessage } from '@odomark/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { add, answer, at, ids } from './helpers/entries';
-import { addMember, befriend, invitation, serverForFile } from './helpers/people';
-import { replicaOf } from './helpers/replica';
+import { add, answer, at, ids } from '../support/entries';
+import { addMember, befriend, invitation } from '../support/people';
+import { replicaOf } from '../support/replica';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 const ask = (user, { username }) => user.attempt('requestFriend', { body: { username } });

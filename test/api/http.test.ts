@@ -1,7 +1,7 @@
 import { LIMITS, endpoints } from '@odomark/core';
 import { expect, it } from 'vitest';
-import { creation } from './helpers/entries';
-import { serverForFile } from './helpers/people';
+import { creation } from '../support/entries';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 const JSON_TYPE = { 'content-type': 'application/json' };

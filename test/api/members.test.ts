@@ -1,8 +1,9 @@
 import { DAY_MS, LIMITS } from '@odomark/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { add, answer, at } from './helpers/entries';
-import { addMember, invitation, serverForFile, subscriber } from './helpers/people';
-import { replicaOf } from './helpers/replica';
+import { add, answer, at } from '../support/entries';
+import { addMember, invitation, subscriber } from '../support/people';
+import { replicaOf } from '../support/replica';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 let owner, guest, vehicle;

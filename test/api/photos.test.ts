@@ -4,8 +4,9 @@ import { LIMITS, photoPath, type PhotoSize } from '@odomark/core';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { picture, sendPhoto, uploadPhoto, type Client } from '../support';
-import { add, answer, at, edit } from './helpers/entries';
-import { befriend, serverForFile } from './helpers/people';
+import { add, answer, at, edit } from '../support/entries';
+import { befriend } from '../support/people';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 const AVATAR = { kind: 'avatar' } as const;

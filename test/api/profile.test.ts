@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@odomark/core';
 import { expect, it } from 'vitest';
-import { serverForFile } from './helpers/people';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 

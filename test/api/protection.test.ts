@@ -10,8 +10,9 @@ import {
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { generateDrive, generateLoop } from '../../dev/drives';
-import { EAST, HOME, MORNING, NORTH, add, at, edit, straightDrive } from './helpers/entries';
-import { addMember, befriend, serverForFile } from './helpers/people';
+import { add, at, EAST, edit, HOME, MORNING, NORTH, straightDrive } from '../support/entries';
+import { addMember, befriend } from '../support/people';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 let viewer;

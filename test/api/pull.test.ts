@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@odomark/core';
 import { describe, expect, it } from 'vitest';
-import { BODIES, add, at, change, creation, edit, ids, now } from './helpers/entries';
-import { addMember, befriend, invitation, serverForFile, subscriber } from './helpers/people';
-import { Replica, replicaOf } from './helpers/replica';
+import { add, at, BODIES, change, creation, edit, ids, now } from '../support/entries';
+import { addMember, befriend, invitation, subscriber } from '../support/people';
+import { Replica, replicaOf } from '../support/replica';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 

@@ -1,16 +1,15 @@
 import { STORE_PLATFORMS } from '@odomark/core';
-import { afterAll, afterEach, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { appStoreNotification } from '../../dev/server/stores/appStoreApi';
 import { playNotification, pushToken } from '../../dev/server/stores/playApi';
 import type { StorePurchase } from '../../dev/server/stores/purchase';
-import { startTestServer, type TestServer, type TestUser } from '../support';
+import { startTestServer, type TestUser } from '../support';
+import { serverForFile } from '../support/serverForFile';
 
 const DAY_MS = 86_400_000;
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } })));
+const server = serverForFile({ environment: { LOG_LEVEL: 'silent' } });
 afterEach(() => void (server.stores.failing = null));
-afterAll(() => server.close());
 
 async function buy(details: Partial<StorePurchase>) {
   const user = await server.signIn();

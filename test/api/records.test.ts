@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { latestDayBegun, plusDays, problemMessage } from '@odomark/core';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { add, answer, at, change, creation, edit, ids } from './helpers/entries';
-import { serverForFile } from './helpers/people';
+import { add, answer, at, change, creation, edit, ids } from '../support/entries';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 const future = plusDays(latestDayBegun(Date.now()), 2);

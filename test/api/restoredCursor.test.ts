@@ -2,8 +2,8 @@ import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 import { siblingUrl } from '../../dev/server/database';
 import { createClient, createDatabase, startTestServer } from '../support';
-import { add, ids } from './helpers/entries';
-import { Replica, replicaOf } from './helpers/replica';
+import { add, ids } from '../support/entries';
+import { Replica, replicaOf } from '../support/replica';
 
 async function withServer({ url }, work) {
   const server = await startTestServer({ databaseUrl: url });

@@ -1,9 +1,10 @@
 import { cleanTrack, encodeTrack, HOUR_MS, routeFigures } from '@odomark/core';
 import { describe, expect, it } from 'vitest';
 import { generateDrive } from '../../dev/drives';
-import { BODIES, MORNING, add, answer, at, creation, edit, ids, straightDrive } from './helpers/entries';
-import { addMember, serverForFile } from './helpers/people';
-import { replicaOf } from './helpers/replica';
+import { add, answer, at, BODIES, creation, edit, ids, MORNING, straightDrive } from '../support/entries';
+import { addMember } from '../support/people';
+import { replicaOf } from '../support/replica';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createClient } from '../support';
-import { serverForFile } from './helpers/people';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 

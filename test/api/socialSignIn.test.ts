@@ -1,13 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { SOCIAL_PROVIDERS, type SocialProvider } from '@odomark/core';
 import { jwtVerify } from 'jose';
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { ecKeys } from '../../dev/server/keys';
-import { createClient, startTestServer, type TestServer } from '../support';
+import { createClient, startTestServer } from '../support';
+import { serverForFile } from '../support/serverForFile';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer({ environment: { LOG_LEVEL: 'error' } })));
-afterAll(() => server.close());
+const server = serverForFile({ environment: { LOG_LEVEL: 'error' } });
 
 const verifier = 'known only to the app';
 const challenge = createHash('sha256').update(verifier).digest('hex');

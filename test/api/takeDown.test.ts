@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { takeDownRoute, takeDownVehicle } from '../../backend/src/services/moderation/takeDown';
-import { add, answer, at, edit } from './helpers/entries';
-import { serverForFile } from './helpers/people';
-import { replicaOf } from './helpers/replica';
+import { add, answer, at, edit } from '../support/entries';
+import { replicaOf } from '../support/replica';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 

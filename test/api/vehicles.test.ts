@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { add, answer, at, change, creation, edit, ids } from './helpers/entries';
-import { addMember, invitation, serverForFile, subscriber } from './helpers/people';
-import { replicaOf } from './helpers/replica';
+import { add, answer, at, change, creation, edit, ids } from '../support/entries';
+import { addMember, invitation, subscriber } from '../support/people';
+import { replicaOf } from '../support/replica';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 

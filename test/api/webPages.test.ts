@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { add, answer } from './helpers/entries';
-import { invitation, serverForFile } from './helpers/people';
+import { add, answer } from '../support/entries';
+import { invitation } from '../support/people';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { photoPath } from '@odomark/core';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { add, creation, ids } from '../api/helpers/entries';
-import { serverForFile } from '../api/helpers/people';
-import { Replica } from '../api/helpers/replica';
 import { buildProductionServer, sendPhoto, signIn } from '../support';
+import { add, creation, ids } from '../support/entries';
+import { Replica } from '../support/replica';
+import { serverForFile } from '../support/serverForFile';
 import { startNginx } from './nginx';
 import { startBucket } from './seaweed';
 

@@ -5,10 +5,10 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { DAY_MS, photoPath } from '@odomark/core';
 import { expect, it, onTestFinished } from 'vitest';
-import { add, ids } from '../api/helpers/entries';
-import { serverForFile } from '../api/helpers/people';
-import { replicaOf } from '../api/helpers/replica';
 import { createClient, createDatabase, startTestServer, uploadPhoto } from '../support';
+import { add, ids } from '../support/entries';
+import { replicaOf } from '../support/replica';
+import { serverForFile } from '../support/serverForFile';
 import { scratchFolder } from './programs';
 
 const server = serverForFile();

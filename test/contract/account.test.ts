@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { seedExpense, seedMember, seedVehicle } from '../journeys/support/seeds';
+import { addMember } from '../support/people';
+import { seedExpense, seedVehicle } from '../support/seeds';
 import { at, describeOnBothServers, outcome } from './servers';
 
 describeOnBothServers((signIn) => {
@@ -49,7 +50,7 @@ describeOnBothServers((signIn) => {
   it('removes a deleted account, and keeps its records on other people’s vehicles with no author', async () => {
     const [owner, editor] = [await signIn(), await signIn()];
     const car = await seedVehicle(owner);
-    await seedMember(owner, car.id, editor, { canRoute: false, recordsAccess: 'edit' });
+    await addMember(owner, car, editor, { canRoute: false, recordsAccess: 'edit' });
     const expense = await seedExpense(editor, car.id);
     await editor.call('deleteAccount');
     expect(await outcome(editor.call('getProfile'))).toBe('401 unauthorized');

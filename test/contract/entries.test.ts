@@ -1,13 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import {
-  seedDocument,
-  seedExpense,
-  seedMaintenance,
-  seedRoute,
-  seedVehicle,
-} from '../journeys/support/seeds';
 import { picture } from '../support';
+import { seedDocument, seedExpense, seedMaintenance, seedRoute, seedVehicle } from '../support/seeds';
 import { at, describeOnBothServers, memoryBackend, outcome, signInTo } from './servers';
 
 describeOnBothServers((signIn) => {

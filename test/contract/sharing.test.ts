@@ -1,6 +1,7 @@
 import { decodeTrack, distanceM } from '@odomark/core';
 import { expect, it } from 'vitest';
-import { seedExpense, seedFriends, seedMember, seedRoute, seedVehicle } from '../journeys/support/seeds';
+import { addMember, befriend } from '../support/people';
+import { seedExpense, seedRoute, seedVehicle } from '../support/seeds';
 import { at, describeOnBothServers, outcome } from './servers';
 
 const idsOf = ({ items }) => items.map(({ id }) => id);
@@ -11,7 +12,7 @@ describeOnBothServers((signIn) => {
     const route = await seedRoute(owner, { visibility: 'friends' });
     expect(await outcome(friend.call('getRoute', at(route)))).toBe('404 not_found');
 
-    const friendship = await seedFriends(friend, owner);
+    const friendship = await befriend(friend, owner);
     const raw = decodeTrack((await owner.call('getRoute', at(route))).polyline).flat();
     const { polyline } = await friend.call('getRoute', at(route));
     const gaps = decodeTrack(polyline)
@@ -44,7 +45,7 @@ describeOnBothServers((signIn) => {
     const [owner, driver] = [await signIn(), await signIn()];
     const car = await seedVehicle(owner);
     const expense = await seedExpense(owner, car.id);
-    const member = await seedMember(owner, car.id, driver, { canRoute: true, recordsAccess: 'none' });
+    const member = await addMember(owner, car, driver, { canRoute: true, recordsAccess: 'none' });
     const first = await driver.call('pull');
     expect(idsOf(first)).not.toContain(expense.id);
 

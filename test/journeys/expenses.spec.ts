@@ -10,7 +10,7 @@ import {
   saveForm,
   vehicleCard,
 } from './pages/garage';
-import { expect, seedExpense, seedMember, seedVehicle, test } from './support';
+import { addMember, expect, seedExpense, seedVehicle, test } from './support';
 
 test('each validation rule is named beside its field, and nothing typed is lost', async ({
   user,
@@ -154,7 +154,7 @@ test('a refused expense opens with what was entered, and can be sent again', asy
 }) => {
   const car = await seedVehicle(user);
   const editor = await server.signIn();
-  const { id } = await seedMember(user, car.id, editor, { canRoute: true, recordsAccess: 'edit' });
+  const { id } = await addMember(user, car, editor, { canRoute: true, recordsAccess: 'edit' });
   const allow = (recordsAccess) =>
     user.call('editMember', { params: { id }, body: { canRoute: true, recordsAccess } });
   const phone = await openPhone(editor);

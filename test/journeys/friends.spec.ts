@@ -1,7 +1,7 @@
 import { decodeTrack, distanceM } from '@odomark/core';
 import type { Page } from '@playwright/test';
 import { button, choice, field } from './pages/garage';
-import { expect, seedDocument, seedExpense, seedFriends, seedRoute, seedVehicle, test } from './support';
+import { befriend, expect, seedDocument, seedExpense, seedRoute, seedVehicle, test } from './support';
 
 async function openFeed(page: Page) {
   await page.getByRole('tab', { name: 'Routes' }).click();
@@ -42,7 +42,7 @@ test('Acceptance 8: Private records', async ({ user, server, openPhone }) => {
   const car = await seedVehicle(user, { profileVisibility: 'public', plate: 'OD 123' });
   await Promise.all([seedExpense(user, car.id), seedDocument(user, car.id)]);
   const friend = await server.signIn();
-  await seedFriends(friend, user);
+  await befriend(friend, user);
 
   const { page } = await openPhone(friend);
   await button(page, 'Close').click();

@@ -12,11 +12,11 @@ import {
 } from './pages/garage';
 import { addPhoto } from './pages/photos';
 import {
+  addMember,
   expect,
   seedDocument,
   seedExpense,
   seedMaintenance,
-  seedMember,
   seedRoute,
   seedVehicle,
   test,
@@ -124,7 +124,7 @@ test('a view-only member reads every kind of record and finds no edit control', 
   await seedMaintenance(user, car.id, { workshop: 'Quay Motors', repeatMonths: 12 });
   await seedDocument(user, car.id, { number: 'P-4471' });
   const member = await server.signIn();
-  await seedMember(user, car.id, member, { canRoute: false, recordsAccess: 'view' });
+  await addMember(user, car, member, { canRoute: false, recordsAccess: 'view' });
   const { page } = await openPhone(member);
   const editControls = button(
     page,

@@ -1,5 +1,5 @@
 import { button, choice, field, openTab, openVehicle, problemBeside, vehicleCard } from './pages/garage';
-import { expect, seedExpense, seedMember, seedVehicle, test } from './support';
+import { addMember, expect, seedExpense, seedVehicle, test } from './support';
 
 test('Acceptance 9: Collaborator rights', async ({ user, server, openPhone }) => {
   await seedExpense(user, (await seedVehicle(user)).id, { amount: '17.25' });
@@ -71,7 +71,7 @@ test('an invite link takes a place, survives sign-in, and the member can leave',
 
 test('a revoke takes the vehicle off the member’s phone', async ({ user, server, openPhone }) => {
   const editor = await server.signIn();
-  await seedMember(user, (await seedVehicle(user)).id, editor, { canRoute: false, recordsAccess: 'edit' });
+  await addMember(user, await seedVehicle(user), editor, { canRoute: false, recordsAccess: 'edit' });
   const [owner, member] = [await openPhone(user), await openPhone(editor)];
   await expect(vehicleCard(member.page, 'Golf')).toBeVisible();
 
@@ -90,7 +90,7 @@ test('on a shared vehicle, each sees which expenses the other logged', async ({
 }) => {
   const partner = await server.signIn();
   const car = await seedVehicle(user);
-  await seedMember(user, car.id, partner, { canRoute: true, recordsAccess: 'edit' });
+  await addMember(user, car, partner, { canRoute: true, recordsAccess: 'edit' });
   await seedExpense(user, car.id, { amount: '11.00' });
   await seedExpense(partner, car.id, { amount: '22.00' });
 

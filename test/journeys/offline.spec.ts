@@ -12,7 +12,7 @@ import {
 } from './pages/garage';
 import { addPhoto } from './pages/photos';
 import { driveAlong, openTab, shown, startDrive, stopAndSave, tap, withGeolocation } from './pages/record';
-import { expect, seedExpense, seedMember, seedVehicle, test } from './support';
+import { addMember, expect, seedExpense, seedVehicle, test } from './support';
 
 const expenseOf = (page: Page, amount: string) => button(page, new RegExp(`€${amount}`));
 
@@ -128,7 +128,7 @@ test('edit rights revoked while the editor is offline lead to Needs attention', 
 }) => {
   const owner = await server.signIn();
   const car = await seedVehicle(owner);
-  const { id } = await seedMember(owner, car.id, user, { canRoute: true, recordsAccess: 'edit' });
+  const { id } = await addMember(owner, car, user, { canRoute: true, recordsAccess: 'edit' });
   const setAccess = (recordsAccess) => owner.call('editMember', { params: { id }, body: { recordsAccess } });
   const phone = await openPhone(user);
   const { page } = phone;

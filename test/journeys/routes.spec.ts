@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { localDay, plusDays, readGpx, routeFigures } from '@odomark/core';
 import { figure, openTab, routesOnServer, shown, tap } from './pages/record';
-import { expect, seedExpense, seedMember, seedRoute, seedVehicle, test } from './support';
+import { addMember, expect, seedExpense, seedRoute, seedVehicle, test } from './support';
 
 const cards = (page) => page.getByRole('button', { name: /Distance.*Duration/ });
 
@@ -120,7 +120,7 @@ test('a drive’s cost is shown only to those who may read the vehicle’s recor
     date: plusDays(localDay(Date.now()), -2),
   });
   const driver = await server.signIn();
-  await seedMember(user, car.id, driver, { canRoute: true, recordsAccess: 'none' });
+  await addMember(user, car, driver, { canRoute: true, recordsAccess: 'none' });
   const { distanceM } = await seedRoute(user, { vehicleId: car.id });
   await seedRoute(driver, { vehicleId: car.id });
 

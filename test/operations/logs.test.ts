@@ -1,14 +1,10 @@
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
-import { BODIES, add, creation } from '../api/helpers/entries';
-import { invitation } from '../api/helpers/people';
-import { startTestServer, type TestServer } from '../support';
+import { expect, it, vi } from 'vitest';
+import { add, BODIES, creation } from '../support/entries';
+import { invitation } from '../support/people';
+import { serverForFile } from '../support/serverForFile';
 
 const lines: string[] = [];
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({ environment: { LOG_LEVEL: 'debug' }, onLog: (line) => lines.push(line) });
-});
-afterAll(() => server.close());
+const server = serverForFile({ environment: { LOG_LEVEL: 'debug' }, onLog: (line) => lines.push(line) });
 
 const lineOf = (requestId: string) =>
   vi.waitFor(() => JSON.parse(lines.findLast((line) => line.includes(requestId))!));

@@ -1,8 +1,8 @@
 import { photoPath } from '@odomark/core';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { add, answer, at } from '../api/helpers/entries';
-import { serverForFile } from '../api/helpers/people';
 import { buildProductionServer, uploadPhoto, type ServerBuild } from '../support';
+import { add, answer, at } from '../support/entries';
+import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
 let build: ServerBuild;

@@ -1,6 +1,4 @@
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { add, answer, creation } from '../api/helpers/entries';
-import { serverForFile } from '../api/helpers/people';
 import {
   buildProductionServer,
   createClient,
@@ -9,6 +7,8 @@ import {
   startRelay,
   type ServerBuild,
 } from '../support';
+import { add, answer, creation } from '../support/entries';
+import { serverForFile } from '../support/serverForFile';
 
 const PATIENTLY = { timeout: 30_000 };
 

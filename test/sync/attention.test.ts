@@ -4,19 +4,10 @@ import { expect, test } from 'vitest';
 import { discardHeld, intendedFields, retryHeld } from '../../frontend/src/sync/actions/attention';
 import { addPhotos } from '../../frontend/src/sync/actions/photos';
 import { editProfile } from '../../frontend/src/sync/actions/profile';
-import {
-  CAR,
-  PHOTO,
-  Phone,
-  entriesOnServer,
-  expense,
-  newDriver,
-  newSharedCar,
-  serverForThisFile,
-  service,
-} from './support';
+import { serverForFile } from '../support/serverForFile';
+import { CAR, PHOTO, Phone, entriesOnServer, expense, newDriver, newSharedCar, service } from './support';
 
-const server = serverForThisFile();
+const server = serverForFile();
 
 const retry = (phone: Phone) => phone.run((engine) => retryHeld(engine, phone.attention[0].item.id));
 const discard = (phone: Phone) => phone.run((engine) => discardHeld(engine, phone.attention[0].item.id));

@@ -4,9 +4,9 @@ import type { AddressInfo } from 'node:net';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { NO_ANSWER } from '../../frontend/src/api/apiError';
 import { createHttpApi } from '../../frontend/src/api/httpApi';
-import { serverForThisFile } from './support';
+import { serverForFile } from '../support/serverForFile';
 
-const server = serverForThisFile();
+const server = serverForFile();
 const guest = { accessToken: null, language: 'en' } as const;
 
 async function apiAnsweredBy(listener: RequestListener) {

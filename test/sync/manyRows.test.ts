@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS, plusDays } from '@odomark/core';
 import { expect, test } from 'vitest';
 import { saveEntries, type NewEntry } from '../../frontend/src/sync/actions/entries';
-import { CAR, Phone, expense, newDriver, newOwner, serverForThisFile } from './support';
+import { serverForFile } from '../support/serverForFile';
+import { CAR, Phone, expense, newDriver, newOwner } from './support';
 
-const server = serverForThisFile();
+const server = serverForFile();
 
 function expenses(count: number, car: string, fields = {}): NewEntry[] {
   return Array.from({ length: count }, (_, index) => ({

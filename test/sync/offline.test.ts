@@ -3,6 +3,7 @@ import { DAY_MS } from '@odomark/core';
 import { expect, test } from 'vitest';
 import { saveRoute } from '../../frontend/src/sync/actions/entries';
 import { editProfile } from '../../frontend/src/sync/actions/profile';
+import { serverForFile } from '../support/serverForFile';
 import {
   CAR,
   Phone,
@@ -13,11 +14,10 @@ import {
   newDriver,
   newOwner,
   newSharedCar,
-  serverForThisFile,
   service,
 } from './support';
 
-const server = serverForThisFile();
+const server = serverForFile();
 
 test('what is made offline shows at once, survives a kill, and is what the server later holds', async () => {
   const { user, phone } = await newDriver(server);

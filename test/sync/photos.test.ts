@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { addPhotos, removePhoto } from '../../frontend/src/sync/actions/photos';
-import { NOT_A_PHOTO, PHOTO, Phone, expense, newDriver, newOwner, serverForThisFile } from './support';
+import { serverForFile } from '../support/serverForFile';
+import { NOT_A_PHOTO, PHOTO, Phone, expense, newDriver, newOwner } from './support';
 
-const server = serverForThisFile();
+const server = serverForFile();
 
 const add = (phone: Phone, target, uris = [PHOTO]) => phone.run((engine) => addPhotos(engine, target, uris));
 

@@ -4,6 +4,7 @@ import { afterEach, beforeEach, expect, test } from 'vitest';
 import { siblingUrl } from '../../dev/server/database';
 import { retryHeld } from '../../frontend/src/sync/actions/attention';
 import { createDatabase, startTestServer, type TestDatabase, type TestServer } from '../support';
+import { addMember } from '../support/people';
 import {
   CAR,
   type Phone,
@@ -14,7 +15,6 @@ import {
   newDriver,
   newOwner,
   service,
-  share,
 } from './support';
 
 let server: TestServer;
@@ -122,7 +122,7 @@ test('an edit that reaches the restored server first does not keep back the earl
 test('a member whose place a restore undid keeps their records, and sends them when invited again', async () => {
   const [owner, { user, phone }] = [await newOwner(server), await newDriver(server)];
   await takeBackup(phone);
-  await share(await server.signIn(owner.user.email), owner.car, await server.signIn(user.email));
+  await addMember(await server.signIn(owner.user.email), { id: owner.car }, await server.signIn(user.email));
   await phone.sync();
   const id = await phone.add('expenses', expense(owner.car));
 
@@ -131,7 +131,7 @@ test('a member whose place a restore undid keeps their records, and sends them w
   expect(phone.attention).toMatchObject([{ item: { entryId: id }, hold: { cause: 'missing' } }]);
 
   const inviter = await server.signIn(owner.user.email);
-  await share(inviter, owner.car, await server.signIn(user.email));
+  await addMember(inviter, { id: owner.car }, await server.signIn(user.email));
   await phone.run((engine) => retryHeld(engine, phone.attention[0].item.id));
   expect((await entriesOnServer(inviter)).expenses).toHaveProperty(id);
 });

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
-import { CAR, FAULTS, entriesOnServer, expense, failure, newOwner, serverForThisFile } from './support';
+import { serverForFile } from '../support/serverForFile';
+import { CAR, FAULTS, entriesOnServer, expense, failure, newOwner } from './support';
 
-const server = serverForThisFile();
+const server = serverForFile();
 
 test.each(FAULTS)('a queue gets through whole and once after the fault %s', async (fault) => {
   const { user, phone, car } = await newOwner(server);

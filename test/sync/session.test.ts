@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { addPhotos } from '../../frontend/src/sync/actions/photos';
-import { Killed, PHOTO, entriesOnServer, expense, newOwner, serverForThisFile } from './support';
+import { serverForFile } from '../support/serverForFile';
+import { Killed, PHOTO, entriesOnServer, expense, newOwner } from './support';
 
-const server = serverForThisFile();
+const server = serverForFile();
 
 test('calls that meet a 401 together share one refresh, whose tokens outlive a kill', async () => {
   const { phone } = await newOwner(server);

@@ -2,18 +2,11 @@ import { expect, test } from 'vitest';
 import { discardHeld } from '../../frontend/src/sync/actions/attention';
 import { AccountStorage } from '../../frontend/src/sync/storage/accountStorage';
 import { migrate } from '../../frontend/src/sync/storage/format';
-import {
-  entriesOnPhone,
-  entriesOnServer,
-  expense,
-  insurance,
-  newOwner,
-  newSharedCar,
-  serverForThisFile,
-} from './support';
+import { serverForFile } from '../support/serverForFile';
+import { entriesOnPhone, entriesOnServer, expense, insurance, newOwner, newSharedCar } from './support';
 import { Disk, Life } from './support/disk';
 
-const server = serverForThisFile();
+const server = serverForFile();
 
 test('a full disk refuses a save, still shows what the server sends, and recovers by itself', async () => {
   const { owner, member, car } = await newSharedCar(server);

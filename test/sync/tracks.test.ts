@@ -1,8 +1,9 @@
 import { LIMITS, type Point } from '@odomark/core';
 import { expect, test } from 'vitest';
-import { Phone, drive, newDriver, serverForThisFile } from './support';
+import { serverForFile } from '../support/serverForFile';
+import { Phone, drive, newDriver } from './support';
 
-const server = serverForThisFile();
+const server = serverForFile();
 
 test('a new phone fetches the user’s tracks newest first, and drops a deleted route’s', async () => {
   const { user, phone } = await newDriver(server);

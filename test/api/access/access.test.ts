@@ -1,6 +1,6 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { serverForFile } from '../helpers/people';
+import { serverForFile } from '../../support/serverForFile';
 import { USERS, assembleCast } from './cast';
 import { OPEN_ROWS, ROWS } from './table';
 

@@ -1,6 +1,6 @@
 import { uploadPhoto } from '../../support';
-import { add, at } from '../helpers/entries';
-import { addMember, befriend } from '../helpers/people';
+import { add, at } from '../../support/entries';
+import { addMember, befriend } from '../../support/people';
 
 /** The owner comes last, so that what only they can destroy is still there for the others to try. */
 export const USERS = ['blocked', 'stranger', 'friend', 'revoked', 'routesOnly', 'viewer', 'editor', 'owner'];

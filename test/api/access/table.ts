@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@odomark/core';
 import { sendPhoto } from '../../support';
-import { add, at, change, creation } from '../helpers/entries';
-import { invitation } from '../helpers/people';
+import { add, at, change, creation } from '../../support/entries';
+import { invitation } from '../../support/people';
 import { USERS } from './cast';
 
 const OWNER = ['owner'];

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
-import { add, at } from '../helpers/entries';
-import { befriend, serverForFile } from '../helpers/people';
+import { add, at } from '../../support/entries';
+import { befriend } from '../../support/people';
+import { serverForFile } from '../../support/serverForFile';
 
 const server = serverForFile();
 

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { at, change, ids } from '../helpers/entries';
-import { serverForFile } from '../helpers/people';
-import { replicaOf } from '../helpers/replica';
+import { at, change, ids } from '../../support/entries';
+import { replicaOf } from '../../support/replica';
+import { serverForFile } from '../../support/serverForFile';
 import { assembleCast } from './cast';
 
 const server = serverForFile();

@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
 export { test } from './fixtures';
 export type { Phone } from './phone';
-export * from './seeds';
+export { addMember, befriend } from '../../support/people';
+export * from '../../support/seeds';

@@ -1,6 +1,6 @@
 import { DAY_MS, RECORDS_ACCESS } from '@odomark/core';
 import type { TestServer } from '../../support';
-import { share } from '../support';
+import { addMember } from '../../support/people';
 import type { Device, World } from './world';
 import { attend, changePhotos, create, edit, remove } from './writes';
 
@@ -9,7 +9,7 @@ type Event = (world: World, device: Device, server: TestServer) => unknown;
 async function changeRights(world: World) {
   const { owner, member, car, membershipId: id } = world;
   if (id === null) {
-    world.membershipId = await share(owner, car, member);
+    world.membershipId = (await addMember(owner, { id: car }, member)).id;
   } else if (world.random.chance(0.2)) {
     await owner.call('removeMember', { params: { id } });
     world.membershipId = null;

@@ -1,7 +1,8 @@
 import type { EntryKind } from '@odomark/core';
 import { seededRandom } from '../../../dev/drives';
 import type { TestServer, TestUser } from '../../support';
-import { FAULTS, Phone, newDriver, newOwner, share } from '../support';
+import { addMember } from '../../support/people';
+import { FAULTS, Phone, newDriver, newOwner } from '../support';
 
 const FAULT_RATE = 0.3;
 
@@ -66,7 +67,7 @@ export class World {
     const [owner, member] = await Promise.all([newOwner(server), newDriver(server)]);
     await server.grantPlan(owner.user.email);
     [world.owner, world.member, world.car] = [owner.user, member.user, owner.car];
-    world.membershipId = await share(owner.user, owner.car, member.user);
+    world.membershipId = (await addMember(owner.user, { id: owner.car }, member.user)).id;
     world.entries.push({ kind: 'vehicles', id: owner.car, parents: [] });
     world.devices = [
       { name: 'owner', user: owner.user, phone: owner.phone },

@@ -1,4 +1,5 @@
+export * from './contents';
+export * from './drivers';
 export * from './line';
 export * from './phone';
 export * from './samples';
-export * from './server';

@@ -1,14 +1,4 @@
-import { afterAll, beforeAll } from 'vitest';
-import { startTestServer, type TestServer } from '../../support';
 import { at } from './entries';
-
-/** One server for the file's tests. Each test makes its own users. */
-export function serverForFile() {
-  const server = {} as TestServer;
-  beforeAll(async () => void Object.assign(server, await startTestServer()));
-  afterAll(() => server.close());
-  return server;
-}
 
 export async function subscriber(server) {
   const user = await server.signIn();
