@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { describeMaintenance } from '../../src/components/garage/maintenance/describeMaintenance';
 import { MaintenanceForm } from '../../src/components/garage/maintenance/MaintenanceForm';
 import { blankMaintenance } from '../../src/components/garage/maintenance/maintenanceValues';
-import { RecordScreen } from '../../src/components/garage/records/RecordScreen';
+import { VehicleRecord } from '../../src/components/garage/records/VehicleRecord';
 import { useLoaded, useRecords } from '../../src/store/entries';
 import type { ScreenProps } from '../navigation/params';
 
@@ -13,7 +13,7 @@ export function MaintenanceScreen({ route: { params } }: ScreenProps<'Maintenanc
   // The form offers the currency of the last expense.
   const ready = useLoaded('expenses');
   return (
-    <RecordScreen
+    <VehicleRecord
       kind="maintenance"
       params={params}
       ready={ready}

@@ -9,7 +9,7 @@ import { Gone } from '../Gone';
 import type { Draft, DraftProps } from './draft';
 import { RecordDetails, type Describe } from './RecordDetails';
 
-interface RecordScreenProps<Kind extends RecordKind> {
+interface VehicleRecordProps<Kind extends RecordKind> {
   kind: Kind;
   params: { vehicleId: string; id?: string; attentionId?: string };
   /** False while something else that the form starts from is still loading. */
@@ -20,7 +20,7 @@ interface RecordScreenProps<Kind extends RecordKind> {
 }
 
 /** Opens a record of any kind: in its form for those who may write it, and to read for the others. */
-export function RecordScreen<Kind extends RecordKind>(props: RecordScreenProps<Kind>): ReactElement {
+export function VehicleRecord<Kind extends RecordKind>(props: VehicleRecordProps<Kind>): ReactElement {
   const { kind, params, ready = true, blank, describe, Form } = props;
   const vehicle = useVehicle(params.vehicleId);
   const mayWrite = useMay(vehicle, 'writeRecords');
