@@ -16,14 +16,14 @@ export function AnswerButtons({ onAccept, onDecline }: AnswerButtonsProps): Reac
       <Button
         size="small"
         variant="outline"
-        label={t('social.decline')}
+        label={t('common.decline')}
         onPress={onDecline}
         style={styles.decline}
       />
       <Button
         size="small"
         icon="checkmark"
-        label={t('social.accept')}
+        label={t('common.accept')}
         onPress={onAccept}
         style={styles.accept}
       />

@@ -2,6 +2,8 @@ import type { common as english } from '../en/common';
 import type { Translation } from '../translation';
 
 export const common: Translation<typeof english> = {
+  accept: 'Annehmen',
+  decline: 'Ablehnen',
   add: 'Hinzufügen',
   back: 'Zurück',
   cancel: 'Abbrechen',

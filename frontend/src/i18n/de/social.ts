@@ -8,8 +8,6 @@ export const social: Translation<typeof english> = {
   route: 'Fahrt',
   vehicle: 'Fahrzeug',
   vehicles: 'Fahrzeuge',
-  accept: 'Annehmen',
-  decline: 'Ablehnen',
   addFriend: 'Hinzufügen',
   cancelRequest: 'Anfrage zurückziehen',
   unfriend: 'Entfernen',

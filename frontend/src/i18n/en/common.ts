@@ -1,4 +1,6 @@
 export const common = {
+  accept: 'Accept',
+  decline: 'Decline',
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',

@@ -5,8 +5,6 @@ export const social = {
   route: 'Route',
   vehicle: 'Vehicle',
   vehicles: 'Vehicles',
-  accept: 'Accept',
-  decline: 'Decline',
   addFriend: 'Add friend',
   cancelRequest: 'Cancel request',
   unfriend: 'Unfriend',

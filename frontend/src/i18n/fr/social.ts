@@ -8,8 +8,6 @@ export const social: Translation<typeof english> = {
   route: 'Trajet',
   vehicle: 'Véhicule',
   vehicles: 'Véhicules',
-  accept: 'Accepter',
-  decline: 'Refuser',
   addFriend: 'Ajouter',
   cancelRequest: 'Annuler la demande',
   unfriend: 'Retirer',

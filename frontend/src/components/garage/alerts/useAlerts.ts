@@ -2,11 +2,11 @@ import { groupInto, nextServices, openRenewals, URGENCIES, type Urgency } from '
 import { useMemo } from 'react';
 import { useFormat } from '../../../format';
 import { dotted } from '../../../format/words';
+import { useToday } from '../../../hooks/useToday';
 import { useT } from '../../../i18n';
 import { documentName } from '../../../reminders';
 import { useAllRecords } from '../../../store/entries';
 import { useVehicles } from '../../../store/vehicles';
-import { useToday } from '../useToday';
 import { renewalState, serviceDeadline, serviceName, serviceState } from './due';
 
 export interface Alert {

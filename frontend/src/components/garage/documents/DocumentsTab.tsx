@@ -1,13 +1,13 @@
 import { openRenewals, type Vehicle } from '@odomark/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { useToday } from '../../../hooks/useToday';
 import { useT } from '../../../i18n';
 import { useRecords } from '../../../store/entries';
 import { useMay } from '../../../store/vehicles';
 import { NotificationsOff, useNotificationsOff } from '../alerts/NotificationsOff';
 import { ListHeading } from '../records/ListHeading';
 import { RecordList } from '../records/RecordList';
-import { useToday } from '../useToday';
 import { DocumentCard } from './DocumentCard';
 
 interface DocumentsTabProps {

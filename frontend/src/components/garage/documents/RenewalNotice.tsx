@@ -2,11 +2,11 @@ import { openRenewals } from '@odomark/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../../format';
+import { useToday } from '../../../hooks/useToday';
 import { useT } from '../../../i18n';
 import { Banner } from '../../ui';
 import { URGENCY_TONES } from '../alerts/due';
 import type { DraftProps } from '../records/draft';
-import { useToday } from '../useToday';
 
 /** Offers Renew where a reminder's tap lands, and says what renewing does once it is chosen. */
 export function RenewalNotice({ draft }: DraftProps<'documents'>): ReactElement | null {

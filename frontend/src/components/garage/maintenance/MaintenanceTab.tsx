@@ -1,12 +1,12 @@
 import { nextServices, type Vehicle } from '@odomark/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { useToday } from '../../../hooks/useToday';
 import { useT } from '../../../i18n';
 import { useRecords } from '../../../store/entries';
 import { useMay } from '../../../store/vehicles';
 import { ListHeading } from '../records/ListHeading';
 import { RecordList } from '../records/RecordList';
-import { useToday } from '../useToday';
 import { MaintenanceCard } from './MaintenanceCard';
 import { NextServiceCard } from './NextServiceCard';
 

@@ -4,10 +4,10 @@ import { useWatch, type Control, type FieldPath } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../format';
 import { useSettled } from '../../../hooks/useSettled';
+import { useToday } from '../../../hooks/useToday';
 import { useT } from '../../../i18n';
 import { DateField, FieldRow, NumberField } from '../../form';
 import { formNumbers } from '../formNumbers';
-import { useToday } from '../useToday';
 import { OdometerNote } from './OdometerNote';
 
 interface ReadingValues {
