@@ -1,11 +1,11 @@
-import { DEVICE_HEADER, SEQUENCE_HEADER } from '@odomark/core';
+import { DEVICE_HEADER, HOUR_MS, SEQUENCE_HEADER } from '@odomark/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { add, answer, at, change, creation, edit } from '../support/entries';
 import { addMember } from '../support/people';
 import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
-const hoursAgo = (hours) => ({ updatedAt: new Date(Date.now() - hours * 3_600_000).toISOString() });
+const hoursAgo = (hours) => ({ updatedAt: new Date(Date.now() - hours * HOUR_MS).toISOString() });
 const from = (device, sequence) => ({ [DEVICE_HEADER]: device, [SEQUENCE_HEADER]: String(sequence) });
 let user, vehicle;
 

@@ -1,11 +1,10 @@
-import { encodeTrack } from '@odomark/core';
+import { encodeTrack, HOUR_MS } from '@odomark/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { add, at, edit, ids, MORNING, straightDrive } from '../support/entries';
 import { befriend } from '../support/people';
 import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile();
-const HOUR_MS = 3_600_000;
 const drive = (user, visibility, startAt) =>
   add(user, 'Route', { visibility, polyline: encodeTrack(straightDrive({ startAt })) });
 let reader, friend, stranger;

@@ -1,9 +1,10 @@
 import {
-  PROTECTION_RADII_M,
   cleanTrack,
   decodeTrack,
   distanceM,
   encodeTrack,
+  HOUR_MS,
+  PROTECTION_RADII_M,
   routeEnds,
   travel,
 } from '@odomark/core';
@@ -186,7 +187,7 @@ describe('zones', () => {
 
 describe('a pause', () => {
   const SHOP = travel(HOME, -EAST, 3000);
-  const later = (hours) => MORNING + hours * 3_600_000;
+  const later = (hours) => MORNING + hours * HOUR_MS;
   const toHome = straightDrive({ from: SHOP, bearing: EAST, startAt: later(1) });
   const fromHome = straightDrive({ startAt: later(2) });
   const atShop = (hours) => straightDrive({ from: SHOP, lengthM: 20, startAt: later(hours) });

@@ -1,12 +1,10 @@
-import { STORE_PLATFORMS } from '@odomark/core';
+import { DAY_MS, STORE_PLATFORMS } from '@odomark/core';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { appStoreNotification } from '../../dev/server/stores/appStoreApi';
 import { playNotification, pushToken } from '../../dev/server/stores/playApi';
 import type { StorePurchase } from '../../dev/server/stores/purchase';
 import { startTestServer, type TestUser } from '../support';
 import { serverForFile } from '../support/serverForFile';
-
-const DAY_MS = 86_400_000;
 
 const server = serverForFile({ environment: { LOG_LEVEL: 'silent' } });
 afterEach(() => void (server.stores.failing = null));

@@ -6,8 +6,6 @@ import { dateFormats, type DateFormats } from './dates';
 import { measureFormats, type MeasureFormats } from './measures';
 import { numberFormats, type NumberFormats } from './numbers';
 
-export type { Measure } from './measures';
-
 export interface Format extends NumberFormats, DateFormats, MeasureFormats {
   units: UnitChoices;
   /** The currency of the device's region. */

@@ -1,4 +1,4 @@
-import { cleanTrack, countPoints, LIMITS } from '@odomark/core';
+import { cleanTrack, countPoints, HOUR_MS, LIMITS } from '@odomark/core';
 
 let mockIds = 0;
 jest.mock('../store/ids', () => ({ newId: () => `route-${(mockIds += 1)}` }));
@@ -155,7 +155,7 @@ describe('after a kill', () => {
 
   test('a drive from hours ago comes back paused, with the GPS off', async () => {
     await receive(fixes(0, 33));
-    phone.now += 3 * 3_600_000;
+    phone.now += 3 * HOUR_MS;
     await launch();
     expect([drive().status, phone.isTracking]).toEqual(['paused', false]);
   });

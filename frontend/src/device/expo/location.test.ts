@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@odomark/core';
 import {
   isTracking,
   location,
@@ -13,7 +14,7 @@ let now = Date.UTC(2026, 4, 1);
 let received;
 
 beforeEach(async () => {
-  jest.spyOn(Date, 'now').mockReturnValue((now += 3_600_000));
+  jest.spyOn(Date, 'now').mockReturnValue((now += HOUR_MS));
   received = [];
   expoLocation.onFixes(async (fixes) => void received.push(...fixes));
   await expoLocation.start(NOTICE);
