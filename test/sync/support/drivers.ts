@@ -1,4 +1,3 @@
-import { may } from '@odomark/core';
 import type { TestServer } from '../../support';
 import { at } from '../../support/entries';
 import { addMember } from '../../support/people';

@@ -24,11 +24,11 @@ async function press(name) {
 }
 
 function Form({ onSubmit }) {
-  const form = useForm({ defaultValues: { station: '', odometer: '' } });
+  const form = useForm({ defaultValues: { station: '', odometerKm: '' } });
   return (
-    <FormScreen form={form} title="Fill-up" fieldNames={{ odometerKm: 'odometer' }} onSubmit={onSubmit}>
+    <FormScreen form={form} title="Fill-up" onSubmit={onSubmit}>
       <TextField control={form.control} name="station" label="Station" />
-      <NumberField control={form.control} name="odometer" label="Odometer" />
+      <NumberField control={form.control} name="odometerKm" label="Odometer" />
     </FormScreen>
   );
 }
@@ -64,7 +64,7 @@ test('two quick presses on Save submit once, and the form then closes without a 
   await act(async () => [save, save].forEach((button) => fireEvent.press(button)));
   await settle();
 
-  expect(onSubmit.mock.calls).toEqual([[{ station: '', odometer: '40,5' }]]);
+  expect(onSubmit.mock.calls).toEqual([[{ station: '', odometerKm: '40,5' }]]);
   expect(isOpen()).toBe(false);
 });
 

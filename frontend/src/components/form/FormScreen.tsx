@@ -6,7 +6,7 @@ import { useT } from '../../i18n';
 import { space, type IconName } from '../../theme';
 import { Banner, Button, Screen } from '../ui';
 import { FormScroll } from './FormScroll';
-import { useSubmit, type FieldNames } from './useSubmit';
+import { useSubmit } from './useSubmit';
 import { useUnsavedGuard } from './useUnsavedGuard';
 
 interface SecondaryAction {
@@ -22,7 +22,6 @@ interface FormScreenProps<Values extends FieldValues> {
   subtitle?: string;
   /** Delete or Discard, beside Save. */
   secondary?: SecondaryAction;
-  fieldNames?: FieldNames<Values>;
   /** Changes that the form's fields do not hold, such as photos. */
   unsaved?: boolean;
   /** Resolves to false to stay on the form. */
@@ -47,13 +46,9 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
     exit();
   }
 
-  const { submit, busy, failure } = useSubmit(
-    form,
-    async (values) => {
-      if ((await props.onSubmit(values)) !== false) leave(props.onSaved);
-    },
-    props.fieldNames,
-  );
+  const { submit, busy, failure } = useSubmit(form, async (values) => {
+    if ((await props.onSubmit(values)) !== false) leave(props.onSaved);
+  });
 
   async function runSecondary(): Promise<void> {
     if (await secondary?.onPress()) leave();

@@ -4,9 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 import { failedFields, failureMessage, limitOf, showUpgradePrompt } from '../ui';
 import { inReadingOrder, mountedFields } from './mountedFields';
 
-/** The form's name for each field that core or the server names otherwise. */
-export type FieldNames<Values extends FieldValues> = Partial<Record<string, FieldPath<Values>>>;
-
 interface Submission {
   submit(): Promise<void>;
   busy: boolean;
@@ -17,7 +14,6 @@ interface Submission {
 export function useSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   onSubmit: (values: Values) => Promise<unknown>,
-  fieldNames: FieldNames<Values> = {},
 ): Submission {
   const running = useRef(false);
   const [failure, setFailure] = useState<string | null>(null);
@@ -32,8 +28,7 @@ export function useSubmit<Values extends FieldValues>(
     const problems = Object.entries(failedFields(error));
     if (problems.length === 0) setFailure(failureMessage(error));
     for (const [path, message] of problems) {
-      const [key = path] = path.split('.');
-      const name = fieldNames[key] ?? (key as FieldPath<Values>);
+      const name = path.split('.')[0] as FieldPath<Values>;
       if ([...fields].some((field) => field.name === name)) form.setError(name, { message });
       else setFailure(`${failureMessage(error)} ${message}`);
     }
