@@ -7,6 +7,7 @@ import { useDriveRecovery } from '../src/recording';
 import { useReminders } from '../src/reminders';
 import { useProfile } from '../src/store/account';
 import { onSignOut } from '../src/store/online';
+import { forgetSnapshots } from '../src/store/snapshots';
 import { useSyncStatus } from '../src/store/syncStatus';
 import { useFirstVehiclePrompt, useRegionalUnits } from './auth/useWelcome';
 import { isAtStart, openScreen } from './navigation/navigationRef';
@@ -28,6 +29,7 @@ export function Lifecycle(): null {
 
 function leaveNothingBehind(): void {
   closeDialogs();
+  forgetSnapshots();
   services().system.clearCaches().catch(showFailure);
 }
 

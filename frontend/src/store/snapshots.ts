@@ -2,7 +2,6 @@ import type { Route } from '@odomark/core';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { services } from '../device/services';
-import { onSignOut } from './online';
 
 const FOLDER = 'snapshots';
 
@@ -77,7 +76,7 @@ export async function pruneSnapshots(routes: readonly Route[]): Promise<void> {
   await Promise.all(stale.map((name) => files.remove(`${FOLDER}/${name}`))).catch(noPicture);
 }
 
-onSignOut(() => {
+export function forgetSnapshots(): void {
   useSnapshots.setState(useSnapshots.getInitialState());
   void pruneSnapshots([]);
-});
+}

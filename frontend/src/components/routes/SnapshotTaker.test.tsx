@@ -3,14 +3,12 @@ import { act, renderAsync, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { provideServices } from '../../device/services';
 import { useRoutes } from '../../store/entries';
-import { onSignOut } from '../../store/online';
+import { forgetSnapshots } from '../../store/snapshots';
 import { RouteThumbnail } from './RouteThumbnail';
 import { SnapshotTaker } from './SnapshotTaker';
 
 jest.mock('../../store/entries', () => ({ useRoutes: jest.fn() }));
-jest.mock('../../store/online', () => ({ onSignOut: jest.fn() }));
 
-const [[signOut]] = onSignOut.mock.calls;
 const thumbnail = encodeTrack([
   [
     [48, 11, null, 0],
@@ -47,7 +45,7 @@ beforeEach(async () => {
       remove: async (name) => void kept.delete(name),
     },
   });
-  await act(async () => signOut());
+  await act(async () => forgetSnapshots());
 });
 
 test('one map pictures the cards in turn, and a card without a picture keeps its line', async () => {
@@ -65,8 +63,8 @@ test('stored pictures need no map, and a deleted route’s is removed', async ()
   expect([maps().length, pictures().length, kept.size]).toEqual([0, 2, 2]);
 });
 
-test('signing out removes every picture', async () => {
+test('forgetting them removes every picture', async () => {
   kept.add('snapshots/a.light.jpg');
-  await act(async () => signOut());
+  await act(async () => forgetSnapshots());
   expect(kept.size).toBe(0);
 });
