@@ -53,7 +53,7 @@ export function change({ id }: Identified, fields: object) {
 
 /** Gives the row as a read or a pull would. */
 export async function add(user: Client, name: EntryName, fields = {}) {
-  const reply = await user.call<EndpointName>(`put${name}`, creation(name, fields));
+  const reply: unknown = await user.call<EndpointName>(`put${name}`, creation(name, fields));
   const { lostFields, ...row } = reply as EndpointReply<`put${EntryName}`>;
   return row;
 }

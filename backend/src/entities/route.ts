@@ -3,7 +3,6 @@ import {
   flag,
   instant,
   integer,
-  json,
   key,
   listOf,
   optional,
