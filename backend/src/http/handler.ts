@@ -1,6 +1,7 @@
 import type { EndpointName, EndpointReply, EndpointRequest, Language, endpoints } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
 import type { Services } from '../serverServices';
+import type { JsonText } from './jsonText';
 
 export interface OpenCall {
   services: Services;
@@ -23,6 +24,6 @@ export interface Call extends OpenCall, Identity {
 export type Handler<Name extends EndpointName> = (
   input: EndpointRequest<Name>,
   call: (typeof endpoints)[Name] extends { open: true } ? OpenCall : Call,
-) => Promise<EndpointReply<Name>>;
+) => Promise<EndpointReply<Name> | JsonText<EndpointReply<Name>>>;
 
 export type Handlers = { [Name in EndpointName]?: Handler<Name> };

@@ -2,6 +2,7 @@ import { endpoints, parseRequest, type Endpoint, type EndpointName } from '@odom
 import type { FastifyInstance } from 'fastify';
 import { callOf, openCallOf, requireSession } from './call';
 import type { Handlers, OpenCall } from './handler';
+import { JsonText } from './jsonText';
 import { documented } from './openApi';
 
 type AnyHandler = (input: unknown, call: OpenCall) => Promise<unknown>;
@@ -18,6 +19,7 @@ export function registerEndpoints(app: FastifyInstance, handlers: Handlers): voi
       onRequest: endpoint.open ? [] : [requireSession],
       async handler(request, reply) {
         const answer = await handle(parseRequest(name, request), readCall(request));
+        if (answer instanceof JsonText) return reply.type('application/json').send(answer.text);
         return endpoint.reply ? reply.send(answer) : reply.code(204).send();
       },
     });

@@ -12,14 +12,15 @@ import {
 import type { EntityManager } from 'typeorm';
 import { selectList } from '../../database/fieldSql';
 import { sql } from '../../database/sql';
+import type { JsonText } from '../../http/jsonText';
 import { readerLookup } from '../access/readerLookup';
 import { relationSql } from '../access/relations';
-import { pageSql, pageValues, toPage, type PageQuery } from '../entries/paging';
+import { jsonRowSql, pageSql, pageValues, toJsonPage, type PageQuery } from '../entries/paging';
 import { ROW_FIELDS } from '../entries/tables';
 import { OWNER_FIELDS, ROUTE_JOINS, VIEWER_FIELDS, type WithVehicleStanding } from './sharedRoutes';
 
 const OWN_LIST = pageSql(
-  `SELECT ${selectList(ROW_FIELDS.routes)} FROM routes WHERE user_id = $1`,
+  `SELECT ${jsonRowSql(ROW_FIELDS.routes, 'startedAt')} FROM routes WHERE user_id = $1`,
   'started_at',
   'id',
 );
@@ -48,7 +49,6 @@ export async function listOwnRoutes(
   db: EntityManager,
   userId: string,
   query: PageQuery,
-): Promise<Page<Route>> {
-  const rows = await sql<Route>(db, OWN_LIST, [userId, ...pageValues(query, instantSchema)]);
-  return toPage(rows, query, (route) => route.startedAt);
+): Promise<JsonText<Page<Route>>> {
+  return toJsonPage(await sql(db, OWN_LIST, [userId, ...pageValues(query, instantSchema)]), query);
 }

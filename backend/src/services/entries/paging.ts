@@ -1,5 +1,7 @@
 import { LIMITS, Refusal, idSchema, type Page } from '@odomark/core';
 import { z } from 'zod';
+import { jsonObject, type FieldSql } from '../../database/fieldSql';
+import { JsonText } from '../../http/jsonText';
 
 export interface PageQuery {
   cursor?: string;
@@ -34,4 +36,20 @@ export function toPage<Row extends { id: string }>(
 ): Page<Row> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return { items: rows.slice(0, limit), cursor: last ? `${keyOf(last)}_${last.id}` : null };
+}
+
+/** Selects rows for `toJsonPage`, which are paged by the field `key`. */
+export function jsonRowSql(fields: FieldSql, key: string): string {
+  return `${fields.id} AS id, ${fields[key]} AS key, ${jsonObject(fields)}::text AS json`;
+}
+
+/** Rows that are served just as they are stored need not be parsed, only to be written out again. */
+export function toJsonPage<Item>(
+  rows: { id: string; key: string; json: string }[],
+  query: PageQuery,
+): JsonText<Page<Item>> {
+  const { items, cursor } = toPage(rows, query, ({ key }) => key);
+  return new JsonText(
+    `{"items":[${items.map(({ json }) => json).join()}],"cursor":${JSON.stringify(cursor)}}`,
+  );
 }

@@ -10,8 +10,9 @@ import {
 import type { EntityManager } from 'typeorm';
 import { selectList } from '../../database/fieldSql';
 import { sql } from '../../database/sql';
+import type { JsonText } from '../../http/jsonText';
 import { requireRight, standingOn } from '../access/standingOn';
-import { pageSql, pageValues, toPage, type PageQuery } from './paging';
+import { jsonRowSql, pageSql, pageValues, toJsonPage, type PageQuery } from './paging';
 import { ROW_FIELDS } from './tables';
 
 const oneSql = remembering(
@@ -19,8 +20,12 @@ const oneSql = remembering(
 );
 
 const listSql = remembering((kind: RecordKind) => {
-  const selection = `SELECT ${selectList(ROW_FIELDS[kind])} FROM ${kind} WHERE vehicle_id = $1`;
-  return pageSql(selection, kind === 'documents' ? 'expiry_date' : 'date', 'id');
+  const [field, column] = kind === 'documents' ? ['expiryDate', 'expiry_date'] : ['date', 'date'];
+  return pageSql(
+    `SELECT ${jsonRowSql(ROW_FIELDS[kind], field)} FROM ${kind} WHERE vehicle_id = $1`,
+    column,
+    'id',
+  );
 });
 
 /** To someone who may not read it, a record does not exist. */
@@ -42,8 +47,7 @@ export async function listRecords<Kind extends RecordKind>(
   kind: Kind,
   vehicleId: string,
   query: PageQuery,
-): Promise<Page<EntryRows[Kind]>> {
+): Promise<JsonText<Page<EntryRows[Kind]>>> {
   await requireRight(db, userId, 'readRecords', { kind: 'vehicles', id: vehicleId });
-  const rows = await sql<EntryRows[Kind]>(db, listSql(kind), [vehicleId, ...pageValues(query, daySchema)]);
-  return toPage(rows, query, (row: EntryRows[RecordKind]) => ('date' in row ? row.date : row.expiryDate));
+  return toJsonPage(await sql(db, listSql(kind), [vehicleId, ...pageValues(query, daySchema)]), query);
 }
