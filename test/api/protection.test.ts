@@ -165,6 +165,18 @@ describe('zones', () => {
     },
   );
 
+  it.each([[[-16.8, 179.999]], [[0, -179.9995]], [[78.2, 15.6]]])(
+    'an earlier route that only skirts a home at %j is cut too',
+    async (home) => {
+      const owner = await server.signIn();
+      const skirting = (side) =>
+        straightDrive({ from: travel(travel(home, side, 280), Math.PI, 3000), lengthM: 6000 });
+      const earlier = await Promise.all([EAST, -EAST].map((side) => share(owner, skirting(side))));
+      await Promise.all([1, 2, 3].map(() => save(owner, straightDrive({ from: home, bearing: EAST }))));
+      for (const route of earlier) expect(nearestM(await seen(route), home)).toBeGreaterThan(300);
+    },
+  );
+
   it('home counts as frequent though a cold GPS finds each start further down the road', async () => {
     const owner = await server.signIn();
     for (const missedM of [200, 500, 900]) {

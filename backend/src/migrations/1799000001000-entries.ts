@@ -84,6 +84,7 @@ const ROUTES = `
 
   CREATE TABLE route_tracks (
     route_id uuid PRIMARY KEY REFERENCES routes ON DELETE CASCADE,
+    boxes box[] NOT NULL,
     polyline text NOT NULL
   );
   -- A coded track hardly compresses.

@@ -14,6 +14,7 @@ import {
 import type { EntityManager } from 'typeorm';
 import { sql } from '../../database/sql';
 import { RouteViewEntity, ZoneEntity } from '../../entities/route';
+import { boxesAround } from './boxes';
 import { endsNear, readTrack, type Track } from './tracks';
 import { withTrack } from './withTrack';
 
@@ -27,9 +28,10 @@ const ZONES = `
   SELECT lat, lon, protection_radius_m AS "protectionRadiusM", was_frequent AS "wasFrequent"
   FROM protection_zones WHERE user_id = $1`;
 
-const PROTECTED_ROUTES = `
+const PROTECTED_NEAR = `
   SELECT id, user_id AS "userId", visibility, true AS "protectionOn", protection_radius_m AS "protectionRadiusM"
-  FROM routes WHERE user_id = $1 AND protection_on AND visibility <> 'private'`;
+  FROM routes WHERE user_id = $1 AND protection_on AND visibility <> 'private' AND (
+    SELECT bool_or(area && ANY(boxes)) FROM route_tracks, unnest($2::box[]) area WHERE route_id = routes.id)`;
 
 const VISIBLE_TRACK = 'SELECT polyline FROM route_views WHERE route_id = $1';
 
@@ -87,7 +89,7 @@ async function hideFromEarlierRoutes(
   zones: readonly Zone[],
 ): Promise<void> {
   for (const { lat, lon } of zones) await db.update(ZoneEntity, { userId, lat, lon }, { wasFrequent: true });
-  for (const route of await sql<Sharing>(db, PROTECTED_ROUTES, [userId])) {
+  for (const route of await sql<Sharing>(db, PROTECTED_NEAR, [userId, boxesAround(zones)])) {
     const [visible] = await sql<{ polyline: string }>(db, VISIBLE_TRACK, [route.id]);
     if (zonesPassed(decodeTrack(visible?.polyline ?? ''), zones).length === 0) continue;
     await storeView(db, route, await viewerVersion(db, route, await readTrack(db, route.id)));

@@ -1,21 +1,19 @@
-import {
-  METRES_PER_DEGREE,
-  hiddenRadiusM,
-  type Position,
-  type Route,
-  type RouteEnds,
-  type Zone,
-} from '@odomark/core';
+import { type Position, type Route, type RouteEnds, type Zone } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
 import { sql } from '../../database/sql';
+import { reachOf } from './boxes';
 
 export interface Track {
   ends: Position[];
   polyline: string;
 }
 
+export interface NewTrack extends Track {
+  boxes: string;
+}
+
 const STORE = `
-  WITH track AS (INSERT INTO route_tracks (route_id, polyline) VALUES ($1, $3))
+  WITH track AS (INSERT INTO route_tracks (route_id, polyline, boxes) VALUES ($1, $3, $8))
   INSERT INTO route_ends (route_id, user_id, place, lat, lon) VALUES ($1, $2, 1, $4, $5), ($1, $2, 2, $6, $7)`;
 
 const READ = `
@@ -35,8 +33,12 @@ const ENDS_NEAR = `
     ) near
   ) ends GROUP BY route_id`;
 
-export async function storeTrack(db: EntityManager, route: Route, { polyline, ends }: Track): Promise<void> {
-  await sql(db, STORE, [route.id, route.userId, polyline, ...ends.flat()]);
+export async function storeTrack(
+  db: EntityManager,
+  route: Route,
+  { polyline, ends, boxes }: NewTrack,
+): Promise<void> {
+  await sql(db, STORE, [route.id, route.userId, polyline, ...ends.flat(), boxes]);
 }
 
 /** Of a route that is known to exist. */
@@ -51,6 +53,6 @@ export async function endsNear(
   zones: readonly Zone[],
 ): Promise<RouteEnds[]> {
   if (zones.length === 0) return [];
-  const squares = zones.map((zone) => ({ ...zone, reach: (hiddenRadiusM(zone) + 1) / METRES_PER_DEGREE }));
+  const squares = zones.map((zone) => ({ ...zone, reach: reachOf(zone) }));
   return sql(db, ENDS_NEAR, [userId, JSON.stringify(squares)]);
 }

@@ -1,18 +1,20 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import { decodeTrack, recheckTrack, type CheckedTrack } from '@odomark/core';
 import pLimit from 'p-limit';
 
 /** Some five hours of driving. */
 const LONG_TRACK_BYTES = 50_000;
+/** Long enough for the requests that are waiting to make their trips to the database. */
+const PAUSE_MS = 10;
 
 const oneAtATime = pLimit(1);
 
 async function readInSteps(polyline: string): Promise<CheckedTrack> {
-  await nextTurn();
+  await pause(PAUSE_MS);
   const segments = decodeTrack(polyline);
-  await nextTurn();
+  await pause(PAUSE_MS);
   const track = recheckTrack(segments);
-  await nextTurn();
+  await pause(PAUSE_MS);
   return track;
 }
 

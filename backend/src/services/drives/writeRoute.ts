@@ -5,17 +5,20 @@ import type { SentWrite, Written } from '../entries/sentWrite';
 import { deleteRows, storeRows } from '../entries/storeRows';
 import { loadWorkingSet } from '../entries/workingSet';
 import { discardPhotosOf } from '../photos/discard';
+import { boxesAlong } from './boxes';
 import { isSharedAlike, shareRoute } from './protection';
-import { readTrack, storeTrack, type Track } from './tracks';
+import { readTrack, storeTrack, type NewTrack } from './tracks';
 import { withTrack } from './withTrack';
 
 /** Parts a PUT from its track, and gives it the figures that the track yields. */
-async function measured(sent: EntryWrite<'routes'>): Promise<{ write: EntryWrite<'routes'>; track?: Track }> {
+async function measured(
+  sent: EntryWrite<'routes'>,
+): Promise<{ write: EntryWrite<'routes'>; track?: NewTrack }> {
   if (sent.method !== 'PUT') return { write: sent };
   const { polyline, ...fields } = sent.fields as typeof sent.fields & { polyline: string };
   return withTrack(polyline, (points) => ({
     write: { ...sent, fields: { ...fields, ...trackFigures(points) } },
-    track: { polyline, ends: routeEnds(points) },
+    track: { polyline, ends: routeEnds(points), boxes: boxesAlong(points) },
   }));
 }
 
