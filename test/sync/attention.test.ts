@@ -217,3 +217,22 @@ test('a username chosen offline and taken meanwhile is told by field, and can be
   expect(phone.engine.cache.account.profile.username).toBe('still.free');
   expect(phone.attention).toEqual([]);
 });
+
+test.each(['blockUser', 'deleteAccount'] as const)(
+  'a member who was offline during the owner’s %s keeps their drive, and is told of their expense',
+  async (parting) => {
+    const { owner, member, car } = await newSharedCar(server);
+    await owner.phone.add('expenses', expense(car, { note: 'The owner’s own' }));
+    await member.phone.sync();
+    await member.phone.setOnline(false);
+    const refused = await member.phone.add('expenses', expense(car));
+    const route = await member.phone.add('routes', { title: 'Last drive', vehicleId: car });
+
+    await owner.user.call(parting, { params: { id: member.user.id } });
+    await server.runJob('erase-accounts');
+    await member.phone.setOnline(true);
+    expect(await member.user.call('getRoute', { params: { id: route } })).toMatchObject({ vehicleId: null });
+    expect(member.phone.attention).toMatchObject([{ item: { entryId: refused } }]);
+    expect(member.phone.disk.everything()).not.toContain('The owner’s own');
+  },
+);
