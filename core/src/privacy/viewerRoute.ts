@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../calendar';
 import type { RouteFigures } from '../model';
-import { encodeTrack, type CheckedTrack, type Point, type Segment } from '../track';
+import { encodeTrack, type CheckedTrack, type Segment } from '../track';
 import { measureTrack, thumbnailLine } from '../track/figures';
 import { cutZones } from './cut';
 import type { Zone } from './zones';
@@ -23,6 +23,6 @@ export function viewerRoute(track: CheckedTrack, zones: readonly Zone[]): Viewer
     ...measureTrack(visible),
     // Simplifying straightens bends, and a straightened bend may clip a zone.
     thumbnail: encodeTrack(cutZones(thumbnailLine(visible), zones)),
-    polyline: encodeTrack(visible.map((piece) => piece.map(([lat, lon, alt]): Point => [lat, lon, alt, 0]))),
+    polyline: encodeTrack(visible, { withTimes: false }),
   };
 }

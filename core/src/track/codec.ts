@@ -28,7 +28,7 @@ function isOnEarth(lat: number, lon: number, t: number): boolean {
 }
 
 /** A fix as the codec would give it back, or null where it names no place or time. */
-export function storablePoint({ lat, lon, alt, t }: Fix): Point | null {
+export function storablePoint({ lat, lon, alt, t }: Pick<Fix, 'lat' | 'lon' | 'alt' | 't'>): Point | null {
   if (!isOnEarth(lat, lon, t)) return null;
   return [
     roundTo(lat, UNITS_PER_DEGREE),
@@ -64,7 +64,7 @@ function digits(whole: number): string {
   return text + DIGITS[rest];
 }
 
-function encodeSegment(segment: Segment): string {
+function encodeSegment(segment: Segment, withTimes: boolean): string {
   const [lats, lons, times] = [new Series(), new Series(), new Series()];
   let lastAltitude = 0;
   const encodePoint = ([lat, lon, alt, t]: Point): string => {
@@ -74,16 +74,16 @@ function encodeSegment(segment: Segment): string {
       digits(unsigned(lats.surprise(Math.round(lat * UNITS_PER_DEGREE)))) +
       digits(unsigned(lons.surprise(Math.round(lon * UNITS_PER_DEGREE)))) +
       digits(alt === null ? NO_ALTITUDE : unsigned(climb) + 1) +
-      digits(unsigned(times.surprise(Math.round(t / MS_PER_UNIT))))
+      digits(unsigned(times.surprise(withTimes ? Math.round(t / MS_PER_UNIT) : 0)))
     );
   };
   return segment.map(encodePoint).join('');
 }
 
-export function encodeTrack(segments: readonly Segment[]): string {
+export function encodeTrack(segments: readonly Segment[], { withTimes = true } = {}): string {
   return segments
     .filter((segment) => segment.length > 0)
-    .map(encodeSegment)
+    .map((segment) => encodeSegment(segment, withTimes))
     .join('.');
 }
 

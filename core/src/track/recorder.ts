@@ -66,11 +66,15 @@ export class TrackRecorder {
 
   add(fix: Fix): void {
     const point = isAccurate(fix) ? storablePoint(fix) : null;
-    if (!point || isLate(point[3], this.closedAt) || isLate(point[3], this.current?.lastTime)) return;
+    if (point) this.addStorable(point, fix.speedMps);
+  }
+
+  addStorable(point: Point, speedMps: number | null): void {
+    if (isLate(point[3], this.closedAt) || isLate(point[3], this.current?.lastTime)) return;
 
     if (!this.current) this.current = new Chain(point);
-    else if (this.current.extend(point, fix.speedMps)) this.rival = null;
-    else if (this.rival?.extend(point, fix.speedMps)) {
+    else if (this.current.extend(point, speedMps)) this.rival = null;
+    else if (this.rival?.extend(point, speedMps)) {
       const needed = Math.min(this.current.fixCount + 2, CONVINCING_FIXES);
       if (this.rival.fixCount >= needed) this.giveWay(this.current, this.rival);
     } else if (!isLate(point[3], this.rival?.lastTime)) this.rival = new Chain(point);
@@ -132,13 +136,17 @@ export function cleanTrack(stretches: readonly (readonly Fix[])[]): Segment[] {
   return replay(stretches, (recorder, fixes) => recorder.addAll(fixes));
 }
 
-function asFix(point: Point): Fix {
-  return { lat: point[0], lon: point[1], alt: point[2], t: point[3], accuracyM: null, speedMps: null };
+/** The point itself where rounding changes nothing, so that a long track is not held twice. */
+function asStorable(point: Point): Point | null {
+  const rounded = storablePoint({ lat: point[0], lon: point[1], alt: point[2], t: point[3] });
+  return rounded?.every((value, index) => Object.is(value, point[index])) ? point : rounded;
 }
 
 /** Holds a track from elsewhere to the recording rules. One that they made comes back unchanged. */
 export function recheckTrack(segments: readonly Segment[]): CheckedTrack {
   return replay(segments, (recorder, segment) => {
-    for (const point of inOrder(segment, (each) => each[3])) recorder.add(asFix(point));
+    for (const point of inOrder(segment, (each) => each[3]).map(asStorable)) {
+      if (point) recorder.addStorable(point, null);
+    }
   }) as CheckedTrack;
 }
