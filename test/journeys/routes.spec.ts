@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { localDay, plusDays, readGpx, routeFigures } from '@odomark/core';
+import { generateDrive } from '../../dev/drives';
 import { figure, openTab, routesOnServer, shown, tap } from './pages/record';
 import { addMember, expect, seedExpense, seedRoute, seedVehicle, test } from './support';
 
@@ -38,6 +39,23 @@ test('the list filters by vehicle and by visibility', async ({ user, openPhone }
   await page.getByRole('radio', { name: 'Public' }).click();
   await tap(page, 'Show all routes');
   await expect(cards(page)).toHaveCount(3);
+});
+
+test('a long list reaches its oldest route', async ({ user, openPhone }) => {
+  for (let day = 1; day <= 70; day++) {
+    await seedRoute(
+      user,
+      { title: `Day ${day}` },
+      generateDrive({ seed: 1, startAt: Date.UTC(2025, 0, day), fixes: 30 }),
+    );
+  }
+  const { page } = await openPhone(user);
+  await openTab(page, 'Routes');
+  await shown(page, 'Day 70').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 8000);
+    expect(await shown(page, 'Day 1').isVisible()).toBe(true);
+  }).toPass();
 });
 
 test('a route is edited, then deleted', async ({ user, openPhone }) => {
@@ -161,7 +179,6 @@ test('signing out removes the pictures of routes, though Routes was never opened
   user,
   openPhone,
 }) => {
-  await seedVehicle(user);
   const { page } = await openPhone(user);
   const onFiles = (method, ...values) =>
     page.evaluate(
