@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { addPhotos, removePhoto } from '../../frontend/src/sync/actions/photos';
 import { serverForFile } from '../support/serverForFile';
-import { NOT_A_PHOTO, PHOTO, Phone, expense, newDriver, newOwner } from './support';
+import { NOT_A_PHOTO, PHOTO, expense, newDriver, newOwner, type Phone } from './support';
 
 const server = serverForFile();
 
