@@ -1,17 +1,26 @@
-import { distanceM, METRES_PER_DEGREE, offsetM, type Point, type Position, type Segment } from '../track';
-import { hiddenRadiusM, type Zone } from './zones';
+import {
+  distanceM,
+  offsetM,
+  trackBounds,
+  wrapLongitude,
+  type Bounds,
+  type Point,
+  type Position,
+  type Segment,
+} from '../track';
+import { hiddenRadiusM, latReach, lonReach, type Zone } from './zones';
 
 const STRETCH_POINTS = 32;
 
-function spans(zone: Zone, south: number, north: number): boolean {
-  const reach = hiddenRadiusM(zone) / METRES_PER_DEGREE;
-  return south <= zone.lat + reach && north >= zone.lat - reach;
+function overlaps(zone: Zone, { centre, latSpan, lonSpan }: Bounds): boolean {
+  return (
+    Math.abs(zone.lat - centre[0]) <= latSpan / 2 + latReach(zone) &&
+    Math.abs(wrapLongitude(zone.lon - centre[1])) <= lonSpan / 2 + lonReach(zone)
+  );
 }
 
 /** Whether any part of the straight line between two points, its ends included, lies in the zone. */
 function touches(zone: Zone, from: Point, to: Point): boolean {
-  if (!spans(zone, Math.min(from[0], to[0]), Math.max(from[0], to[0]))) return false;
-
   const radiusM = hiddenRadiusM(zone);
   const centre: Position = [zone.lat, zone.lon];
   if (distanceM(centre, from) <= radiusM || distanceM(centre, to) <= radiusM) return true;
@@ -23,7 +32,7 @@ function touches(zone: Zone, from: Point, to: Point): boolean {
   return along > 0 && along < 1 && Math.hypot(start.x + along * step.x, start.y + along * step.y) <= radiusM;
 }
 
-/** Visits each leg with the zones at the latitudes of its stretch, as no other can touch it. */
+/** Visits each leg with the zones that overlap the bounds of its stretch, as no other can touch it. */
 function forEachLeg(
   segment: Segment,
   zones: readonly Zone[],
@@ -31,9 +40,8 @@ function forEachLeg(
 ): void {
   for (let start = 0; start < segment.length - 1; start += STRETCH_POINTS) {
     const stretch = segment.slice(start, start + STRETCH_POINTS + 1);
-    const lats = stretch.map((point) => point[0]);
-    const [south, north] = [Math.min(...lats), Math.max(...lats)];
-    const near = zones.filter((zone) => spans(zone, south, north));
+    const bounds = trackBounds([stretch]) as Bounds;
+    const near = zones.filter((zone) => overlaps(zone, bounds));
     let from: Point | undefined;
     for (const to of stretch) {
       if (from) visit(from, to, near);

@@ -1,3 +1,3 @@
 export { zonesPassed } from './cut';
 export * from './viewerRoute';
-export { drawZone, findZone, hiddenRadiusM, hides, routeEnds, type Zone } from './zones';
+export { drawZone, findZone, hides, latReach, lonReach, routeEnds, type Zone } from './zones';

@@ -1,4 +1,4 @@
-import { distanceM, travel, type CheckedTrack, type Place, type Position } from '../track';
+import { distanceM, METRES_PER_DEGREE, travel, type CheckedTrack, type Place, type Position } from '../track';
 import { badTrack } from '../track/codec';
 
 // As shares of the protection radius R. An end lies at most 0.5 R from its zone's centre, so a zone
@@ -21,6 +21,16 @@ export interface Zone {
 
 export function hiddenRadiusM(zone: Zone): number {
   return zone.protectionRadiusM * HIDDEN_WITHIN;
+}
+
+/** How far a zone reaches from its centre, in degrees of latitude, with a metre to spare. */
+export function latReach(zone: Zone): number {
+  return (hiddenRadiusM(zone) + 1) / METRES_PER_DEGREE;
+}
+
+/** The same in degrees of longitude, on its side nearer the pole. */
+export function lonReach(zone: Zone): number {
+  return latReach(zone) / Math.cos((Math.min(90, Math.abs(zone.lat) + latReach(zone)) * Math.PI) / 180);
 }
 
 export function hides(zone: Zone, place: Place): boolean {

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, hiddenRadiusM, type Segment, type Zone } from '@odomark/core';
+import { latReach, lonReach, type Segment, type Zone } from '@odomark/core';
 
 // Values of PostgreSQL's type box[], in degrees. A track can pass a zone only where their boxes overlap.
 
@@ -9,11 +9,6 @@ const FEWEST_POINTS = 32;
 function box(south: number, north: number, west: number, east: number): string {
   const wraps = west < -180 || east > 180 || east - west >= 180;
   return `(${wraps ? -180 : west},${south}),(${wraps ? 180 : east},${north})`;
-}
-
-/** In degrees of latitude, with a metre to spare. */
-export function reachOf(zone: Zone): number {
-  return (hiddenRadiusM(zone) + 1) / METRES_PER_DEGREE;
 }
 
 export function boxesAlong(track: readonly Segment[]): string {
@@ -30,8 +25,7 @@ export function boxesAlong(track: readonly Segment[]): string {
 
 export function boxesAround(zones: readonly Zone[]): string {
   const boxes = zones.map((zone) => {
-    const reach = reachOf(zone);
-    const sideways = reach / Math.cos((Math.min(90, Math.abs(zone.lat) + reach) * Math.PI) / 180);
+    const [reach, sideways] = [latReach(zone), lonReach(zone)];
     return box(zone.lat - reach, zone.lat + reach, zone.lon - sideways, zone.lon + sideways);
   });
   return `{${boxes.join(';')}}`;

@@ -51,6 +51,7 @@ async function ensureZones(db: EntityManager, route: Sharing, { ends }: Track): 
   return [...stored, ...drawn];
 }
 
+/** Adds any zone that it draws to `stored` as well. */
 function cut(
   db: EntityManager,
   route: Sharing,
@@ -61,6 +62,7 @@ function cut(
     if (!route.protectionOn) return viewerRoute(points, []);
     const { zones, drawn, undecided } = zonesAlong(stored, { ...route, ends }, points, unguessable);
     await storeZones(db, route.userId, drawn);
+    stored.push(...drawn);
     return viewerRoute(points, [
       ...zones,
       ...frequentZones(undecided, await endsNear(db, route.userId, undecided)),
@@ -89,10 +91,11 @@ async function hideFromEarlierRoutes(
   zones: readonly Zone[],
 ): Promise<void> {
   for (const { lat, lon } of zones) await db.update(ZoneEntity, { userId, lat, lon }, { wasFrequent: true });
+  const stored = await sql<Zone>(db, ZONES, [userId]);
   for (const route of await sql<Sharing>(db, PROTECTED_NEAR, [userId, boxesAround(zones)])) {
     const [visible] = await sql<{ polyline: string }>(db, VISIBLE_TRACK, [route.id]);
     if (zonesPassed(decodeTrack(visible?.polyline ?? ''), zones).length === 0) continue;
-    await storeView(db, route, await viewerVersion(db, route, await readTrack(db, route.id)));
+    await storeView(db, route, await cut(db, route, await readTrack(db, route.id), stored));
   }
 }
 

@@ -1,7 +1,6 @@
-import { type Position, type Route, type RouteEnds, type Zone } from '@odomark/core';
+import { latReach, type Position, type Route, type RouteEnds, type Zone } from '@odomark/core';
 import type { EntityManager } from 'typeorm';
 import { sql } from '../../database/sql';
-import { reachOf } from './boxes';
 
 export interface Track {
   ends: Position[];
@@ -53,6 +52,6 @@ export async function endsNear(
   zones: readonly Zone[],
 ): Promise<RouteEnds[]> {
   if (zones.length === 0) return [];
-  const squares = zones.map((zone) => ({ ...zone, reach: reachOf(zone) }));
+  const squares = zones.map((zone) => ({ ...zone, reach: latReach(zone) }));
   return sql(db, ENDS_NEAR, [userId, JSON.stringify(squares)]);
 }
