@@ -1,8 +1,8 @@
+import { RECORD_KINDS } from '@odomark/core';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { ApiError } from '../../api/apiError';
 import type { Parts } from '../parts';
-import { LISTED_KINDS } from '../storage/cache';
 import { isStorageFailure } from '../storage/values';
 import { Lane } from './lane';
 import { Pull } from './pull';
@@ -116,10 +116,10 @@ export class Exchange {
     void this.sync();
   }
 
-  /** Reads and sorts the lists before they are opened. */
+  /** Reads and sorts the lists before they are opened. Records come first, since the Garage leads to them. */
   private async readAhead(): Promise<void> {
     const { view, cache } = this.parts;
-    for (const kind of LISTED_KINDS) {
+    for (const kind of [...RECORD_KINDS, 'routes'] as const) {
       await view.load([kind]);
       view.list(kind);
     }
