@@ -39,7 +39,7 @@ export function offsetM(origin: Place, place: Place): { x: number; y: number } {
   };
 }
 
-interface Bounds {
+export interface Bounds {
   centre: Position;
   latSpan: number;
   lonSpan: number;
